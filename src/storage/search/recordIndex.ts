@@ -1,0 +1,112 @@
+import isEqual from 'lodash/isEqual';
+import type { RecordFields, RecordKind } from '../../domain/records';
+import { indexTokens } from '../../domain/search/tokens';
+import type { Statement } from '../database';
+
+/**
+ * A document is one search result, and its parts are the texts indexed for it. `updatedAt` is null
+ * while only a material's text is here, without the material.
+ */
+export const RECORD_INDEX_SCHEMA: readonly Statement[] = [
+  `CREATE TABLE search_document (
+     id INTEGER PRIMARY KEY, kind TEXT NOT NULL, recordId TEXT NOT NULL, updatedAt INTEGER,
+     UNIQUE (kind, recordId))`,
+  `CREATE TABLE search_part (
+     id INTEGER PRIMARY KEY AUTOINCREMENT, document INTEGER NOT NULL, kind TEXT NOT NULL,
+     recordId TEXT NOT NULL, position INTEGER NOT NULL, UNIQUE (kind, recordId, position))`,
+  'CREATE INDEX search_part_document ON search_part (document)',
+  `CREATE VIRTUAL TABLE search_index
+   USING fts5(tokens, content='', columnsize=0, tokenize='ascii', prefix='1')`,
+].map(sql => ({ sql }));
+
+/** The searched texts of each kind of record, by position. */
+const TEXTS: { [Kind in RecordKind]?: (fields: RecordFields[Kind]) => string[] } = {
+  reflection: ({ title, bodyText }) => [title, bodyText],
+  phraseMemo: ({ text }) => [text],
+  summary: ({ bodyText }) => [bodyText],
+  outline: ({ items }) => items.map(item => item.heading),
+  material: ({ title }) => [title],
+  materialText: ({ text }) => [text],
+};
+
+export const isSearchedKind = (kind: RecordKind): boolean => kind in TEXTS;
+
+type Version<Kind extends RecordKind> = RecordFields[Kind] & { updatedAt: number };
+
+interface Entry {
+  document: [kind: RecordKind, recordId: string];
+  texts: string[];
+  continues: boolean;
+}
+
+function entryOf<Kind extends RecordKind>(kind: Kind, id: string, fields: Version<Kind>): Entry {
+  const texts = TEXTS[kind]?.(fields) ?? [];
+  if (kind !== 'materialText') return { document: [kind, id], texts, continues: false };
+  const { materialId, offset } = fields as Version<'materialText'>;
+  return { document: ['material', materialId], texts, continues: offset > 0 };
+}
+
+function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
+  return [
+    {
+      sql: 'INSERT OR IGNORE INTO search_document (kind, recordId) VALUES (?, ?)',
+      params: entry.document,
+    },
+    ...entry.texts.flatMap((text, position) => [
+      {
+        sql: `INSERT INTO search_part (document, kind, recordId, position)
+              SELECT id, ?, ?, ? FROM search_document WHERE kind = ? AND recordId = ?`,
+        params: [kind, id, position, ...entry.document],
+      },
+      {
+        sql: 'INSERT INTO search_index (rowid, tokens) VALUES (last_insert_rowid(), ?)',
+        params: [indexTokens(text, entry.continues)],
+      },
+    ]),
+  ];
+}
+
+// The index keeps no copy of its text, so SQLite must be told the tokens that it is to forget.
+function forgetTokens(kind: RecordKind, id: string, entry: Entry): Statement[] {
+  return entry.texts.map((text, position) => ({
+    sql: `INSERT INTO search_index (search_index, rowid, tokens)
+          SELECT 'delete', id, ? FROM search_part WHERE kind = ? AND recordId = ? AND position = ?`,
+    params: [indexTokens(text, entry.continues), kind, id, position],
+  }));
+}
+
+/**
+ * Takes the index from one version of a record to the next. A version that is absent or deleted
+ * is `undefined`.
+ */
+export function reindexStatements<Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+  before: Version<Kind> | undefined,
+  after: Version<Kind> | undefined,
+): Statement[] {
+  if (!isSearchedKind(kind)) return [];
+  const [old, next] = [before, after].map(version => version && entryOf(kind, id, version));
+  const statements: Statement[] = [];
+  if (!isEqual(old, next)) {
+    statements.push(
+      ...(old ? forgetTokens(kind, id, old) : []),
+      { sql: 'DELETE FROM search_part WHERE kind = ? AND recordId = ?', params: [kind, id] },
+      ...(next ? addParts(kind, id, next) : []),
+    );
+  }
+  if (kind !== 'materialText') {
+    statements.push({
+      sql: 'UPDATE search_document SET updatedAt = ? WHERE kind = ? AND recordId = ?',
+      params: [after?.updatedAt ?? null, kind, id],
+    });
+  }
+  if (old && !next) {
+    statements.push({
+      sql: `DELETE FROM search_document WHERE kind = ? AND recordId = ?
+            AND NOT EXISTS (SELECT 1 FROM search_part WHERE document = search_document.id)`,
+      params: old.document,
+    });
+  }
+  return statements;
+}
