@@ -19,31 +19,38 @@ export const RECORD_INDEX_SCHEMA: readonly Statement[] = [
    USING fts5(tokens, content='', columnsize=0, tokenize='ascii', prefix='1')`,
 ].map(sql => ({ sql }));
 
-/** The searched texts of each kind of record, by position. */
-const TEXTS: { [Kind in RecordKind]?: (fields: RecordFields[Kind]) => string[] } = {
-  reflection: ({ title, bodyText }) => [title, bodyText],
-  phraseMemo: ({ text }) => [text],
-  summary: ({ bodyText }) => [bodyText],
-  outline: ({ items }) => items.map(item => item.heading),
-  material: ({ title }) => [title],
-  materialText: ({ text }) => [text],
+/** A part's position is this, an outline item's index, or a piece's offset in its material. */
+export const TITLE_POSITION = -1;
+
+type Part = [position: number, text: string];
+
+const PARTS: { [Kind in RecordKind]?: (fields: RecordFields[Kind]) => Part[] } = {
+  reflection: ({ title, bodyText }) => [
+    [TITLE_POSITION, title],
+    [0, bodyText],
+  ],
+  phraseMemo: ({ text }) => [[0, text]],
+  summary: ({ bodyText }) => [[0, bodyText]],
+  outline: ({ items }) => items.map((item, index) => [index, item.heading]),
+  material: ({ title }) => [[TITLE_POSITION, title]],
+  materialText: ({ offset, text }) => [[offset, text]],
 };
 
-export const isSearchedKind = (kind: RecordKind): boolean => kind in TEXTS;
+export const isSearchedKind = (kind: RecordKind): boolean => kind in PARTS;
 
 type Version<Kind extends RecordKind> = RecordFields[Kind] & { updatedAt: number };
 
 interface Entry {
   document: [kind: RecordKind, recordId: string];
-  texts: string[];
+  parts: Part[];
   continues: boolean;
 }
 
 function entryOf<Kind extends RecordKind>(kind: Kind, id: string, fields: Version<Kind>): Entry {
-  const texts = TEXTS[kind]?.(fields) ?? [];
-  if (kind !== 'materialText') return { document: [kind, id], texts, continues: false };
+  const parts = PARTS[kind]?.(fields) ?? [];
+  if (kind !== 'materialText') return { document: [kind, id], parts, continues: false };
   const { materialId, offset } = fields as Version<'materialText'>;
-  return { document: ['material', materialId], texts, continues: offset > 0 };
+  return { document: ['material', materialId], parts, continues: offset > 0 };
 }
 
 function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
@@ -52,7 +59,7 @@ function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
       sql: 'INSERT OR IGNORE INTO search_document (kind, recordId) VALUES (?, ?)',
       params: entry.document,
     },
-    ...entry.texts.flatMap((text, position) => [
+    ...entry.parts.flatMap(([position, text]) => [
       {
         sql: `INSERT INTO search_part (document, kind, recordId, position)
               SELECT id, ?, ?, ? FROM search_document WHERE kind = ? AND recordId = ?`,
@@ -68,7 +75,7 @@ function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
 
 // The index keeps no copy of its text, so SQLite must be told the tokens that it is to forget.
 function forgetTokens(kind: RecordKind, id: string, entry: Entry): Statement[] {
-  return entry.texts.map((text, position) => ({
+  return entry.parts.map(([position, text]) => ({
     sql: `INSERT INTO search_index (search_index, rowid, tokens)
           SELECT 'delete', id, ? FROM search_part WHERE kind = ? AND recordId = ? AND position = ?`,
     params: [indexTokens(text, entry.continues), kind, id, position],

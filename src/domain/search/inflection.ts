@@ -1,0 +1,53 @@
+import { changeLastSyllable, splitLastSyllable } from './syllables';
+
+const oneOf = (list: string): string => `(?:${list.split(' ').join('|')})`;
+
+/** What may follow a noun of one syllable, as the first syllable of a particle. */
+export const PARTICLE_STARTS = [...'이가은는을를의에와과도로으만들'];
+
+const PARTICLES = `들?${oneOf(
+  '에게서 에게 에서 으로 한테 께서 부터 까지 처럼 보다 이란 이랑 이나 이 가 은 는 을 를 의 에 와 과 도 로 만 께 란',
+)}?(?:는|도|의)?`;
+const LIGHT_VERB = '[하한할함합해했되된될됨됩돼됐받당].*';
+const NOUN_TAIL = new RegExp(`^(?:${PARTICLES}|[나난날납났내낸낼냈받].*)$`);
+const ANY_TAIL = new RegExp(`^(.{2,}?)(?:${LIGHT_VERB}|${PARTICLES})$`);
+const VERB_TAIL =
+  /^(?:$|[다고게기지는은을음으어아었았습니네요서도면며겠더던시신실세셔라려자죠나까데])/;
+
+/** Whether this can follow a noun. After one syllable only a particle can: 돈이, but not 돈독. */
+export const followsNoun = (noun: string, tail: string): boolean =>
+  noun.length > 1 || NOUN_TAIL.test(tail);
+
+export const followsVerb = (tail: string): boolean => VERB_TAIL.test(tail);
+
+/** A best guess at the noun in a word that the thesaurus lacks: 다윗의, 번역하는. */
+export const guessStem = (word: string): string => ANY_TAIL.exec(word)?.[1] ?? word;
+
+/** The vowel that a stem's own merges into before -어. */
+const MERGED_VOWELS: Record<string, string> = { ㅣ: 'ㅕ', ㅜ: 'ㅜㅓ', ㅗ: 'ㅗㅏ', ㅗㅣ: 'ㅗㅐ' };
+
+/** The stem as it stands before a vowel, for the regular and the irregular conjugations. */
+function openStems(stem: string): string[] {
+  const last = splitLastSyllable(stem);
+  if (!last) return [];
+  const { head, vowel, final } = last;
+  const open = changeLastSyllable(stem, { final: '' });
+  if (final === 'ㅂ') return ['우', '워', '와'].map(syllable => open + syllable);
+  if (final === 'ㅅ') return ['아', '어', '으'].map(syllable => open + syllable);
+  if (final === 'ㄹ') return head ? [open] : [];
+  if (final) return [];
+  if (stem.endsWith('하')) return [stem, `${head}해`, `${head}하여`];
+  if (stem.endsWith('르')) {
+    const closed = changeLastSyllable(head, { final: 'ㄹ' });
+    return [stem, `${closed}러`, `${closed}라`, `${head}러`, `${head}라`];
+  }
+  const merged = vowel === 'ㅡ' ? ['ㅏ', 'ㅓ'] : [MERGED_VOWELS[vowel] ?? vowel];
+  return [stem, ...merged.map(next => changeLastSyllable(stem, { vowel: next }))];
+}
+
+/** The ways in which a verb can begin, from its stem: 외롭 gives 외로워, 외로운, 외로웠 … */
+export function verbForms(stem: string): string[] {
+  const closed = (open: string): string[] =>
+    ['', 'ㄴ', 'ㄹ', 'ㅁ', 'ㅂ', 'ㅆ'].map(final => changeLastSyllable(open, { final }));
+  return [...new Set([stem, ...openStems(stem).flatMap(closed)])];
+}
