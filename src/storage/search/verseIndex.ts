@@ -2,16 +2,8 @@ import { OMITTED_VERSE_TEXT, type Verse } from '../../domain/bible/verse';
 import { indexTokens } from '../../domain/search/tokens';
 import type { Statement } from '../database';
 
-type VerseWording = Pick<Verse, 'text'> & { title?: string | null };
-
-/** A Psalm's title is searched with its first verse. */
-export const searchedVerseText = ({ title, text }: VerseWording): string =>
-  title ? `${title} ${text}` : text;
-
 /** Creates and fills the index of the KRV's rows, given in Bible order. */
-export function verseIndexStatements(
-  verses: readonly (VerseWording & Pick<Verse, 'key'>)[],
-): Statement[] {
+export function verseIndexStatements(verses: readonly Pick<Verse, 'key' | 'text'>[]): Statement[] {
   return [
     {
       sql: `CREATE VIRTUAL TABLE verse_index
@@ -21,7 +13,7 @@ export function verseIndexStatements(
       .filter(verse => verse.text !== OMITTED_VERSE_TEXT)
       .map(verse => ({
         sql: 'INSERT INTO verse_index(rowid, tokens) VALUES (?, ?)',
-        params: [verse.key, indexTokens(searchedVerseText(verse))],
+        params: [verse.key, indexTokens(verse.text)],
       })),
     { sql: `INSERT INTO verse_index(verse_index) VALUES ('optimize')` },
   ];

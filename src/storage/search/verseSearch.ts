@@ -8,7 +8,6 @@ import { markText } from '../../domain/search/snippet';
 import type { Database } from '../database';
 import { LISTED, lookUp, selectColumns } from './indexLookup';
 import { markedTerms, type ExactPlan, type MeaningPlan, type Plan } from './plan';
-import { searchedVerseText } from './verseIndex';
 
 const VERSES_IN_THE_BIBLE = 31_000;
 
@@ -49,8 +48,8 @@ export async function searchVerses(
     : findExactly(database, plan));
   const shown = keys.slice(0, limit);
   const rows = keyBy(
-    await database.all<{ key: VerseKey; text: string; title: string | null }>(
-      `SELECT key, text, title FROM verse WHERE key IN ${LISTED}`,
+    await database.all<{ key: VerseKey; text: string }>(
+      `SELECT key, text FROM verse WHERE key IN ${LISTED}`,
       [JSON.stringify(shown)],
     ),
     'key',
@@ -62,7 +61,7 @@ export async function searchVerses(
       kind: 'verse' as const,
       id: toVerseId(row.key),
       verse: row.key,
-      snippet: markText(searchedVerseText(row), terms),
+      snippet: markText(row.text, terms),
     }));
   return { kind: 'verse', count: keys.length, hits };
 }
