@@ -12,7 +12,7 @@ const LIGHT_VERB = '[하한할함합해했되된될됨됩돼됐받당].*';
 const NOUN_TAIL = new RegExp(`^(?:${PARTICLES}|[나난날납났내낸낼냈받].*)$`);
 const ANY_TAIL = new RegExp(`^(.{2,}?)(?:${LIGHT_VERB}|${PARTICLES})$`);
 const VERB_TAIL =
-  /^(?:$|[다고게기지는은을음으어아었았습니네요서도면며겠더던시신실세셔라려자죠나까데])/;
+  /^(?:$|[다고게기지는은을음으어아었았습니네요서도면며겠더던시신실세셔라려자죠나까데주줘])/;
 
 /** Whether this can follow a noun. After one syllable only a particle can: 돈이, but not 돈독. */
 export const followsNoun = (noun: string, tail: string): boolean =>

@@ -16,7 +16,7 @@ const FRAMING = new RegExp(
   `^(?:${[
     '때(?:문)?(?:에|는|에는|마다)?',
     '(?:나|내|저|제|우리)(?:가|는|를|의|도|에게)?',
-    '(?:성경|말씀|구절|성구|본문|설교|방법|법|것|거|수|사람|마음|생각)(?:들)?[이가은는을를에]?',
+    '(?:것|거|수)[이가은는을를]?|(?:몸|마음|생각)[이은도]|들었[을어다].*|알고',
     '(?:관|대|위)(?:한|해|해서|하여)|관련(?:된)?',
     '너무|정말|진짜|많이|자꾸|계속|요즘|오늘|지금|좀|잘|더|안|못|왜|어떻게|어떤|무엇|뭐|그냥',
     '[싶있없않같][다어은는을고지습아].*',
@@ -25,12 +25,18 @@ const FRAMING = new RegExp(
   ].join('|')})$`,
 );
 
+/** These name what is asked for, unless the query begins with them (말씀 묵상). */
+const REQUESTED = /^(?:성경|말씀|구절|성구|성경구절|본문|설교|방법|법|사람)들?[이가은는을를에]?$/;
+
 const LONGEST_HEADWORD = 4;
 const MOST_IDEAS = 8;
 /** The typed word inside another word is often something else: 화 in 평화. */
 const INSIDE_WEIGHT = 0.25;
 /** What a word counts for when the thesaurus knows another word of the query, but not this one. */
 const UNKNOWN_WEIGHT = 0.7;
+
+/** What each word of a headword such as 이웃 사랑 counts for alone. */
+const PART_WEIGHT = 0.3;
 
 type Choice = Omit<WeightedTerm, 'idea'>;
 
@@ -68,15 +74,19 @@ function leadingIdea(words: readonly string[], thesaurus: Thesaurus) {
 }
 
 function findIdeas(words: readonly string[], thesaurus: Thesaurus): Choice[][] {
-  const hasTopic = words.some(word => !FRAMING.test(word));
+  const frames = (word: string): boolean =>
+    FRAMING.test(word) || (word !== words[0] && REQUESTED.test(word));
+  const hasTopic = !words.every(frames);
   const ideas: Choice[][] = [];
   for (let left = [...words]; left.length > 0 && ideas.length < MOST_IDEAS;) {
     const [word = ''] = left;
     const known = leadingIdea(left, thesaurus);
     const count = known?.run.length ?? 1;
-    if (count > 1 || !hasTopic || !FRAMING.test(word)) {
+    if (count > 1 || !hasTopic || !frames(word)) {
       ideas.push(known?.choices ?? typedChoices(word, guessStem(word), UNKNOWN_WEIGHT));
     }
+    if (known && count > 1)
+      ideas.push(...known.run.map(part => typedChoices(part, guessStem(part), PART_WEIGHT)));
     left = [...(known?.rest ?? []), ...left.slice(count)];
   }
   return ideas;

@@ -13,6 +13,8 @@ export interface Relevance {
 
 /** A second word for the same idea adds this share of its worth. */
 const ECHO = 0.25;
+/** A unit that joins the query's ideas beats a famous one with a single idea. */
+const FURTHER_IDEA = 2;
 /** Terms found in fewer units than this share are all equally rare. */
 const RAREST = 1 / 600;
 
@@ -31,7 +33,7 @@ export function scoreUnits(postings: readonly Posting[], total: number): Map<num
       const known = scores.get(unit);
       if (!known) scores.set(unit, { score: worth, lead: posting, ideas: idea });
       else {
-        known.score += known.ideas & idea ? worth * ECHO : worth;
+        known.score += known.ideas & idea ? worth * ECHO : worth * FURTHER_IDEA;
         known.ideas |= idea;
       }
     }

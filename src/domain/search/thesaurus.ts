@@ -50,7 +50,9 @@ export function createThesaurus(rows: readonly ThesaurusRow[]): Thesaurus {
       for (let length = letters.length; length > 0; length--) {
         const [form, tail] = [letters.slice(0, length), letters.slice(length)];
         const entries = (byForm.get(form) ?? []).filter(entry =>
-          entry.isVerb ? followsVerb(tail) : followsNoun(form, tail),
+          entry.isVerb
+            ? followsVerb(tail)
+            : followsNoun(form, tail) || (tail.length > 1 && byForm.has(tail)),
         );
         if (entries.length > 0) return { form, entries };
       }
