@@ -1,7 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import { expandQuery } from '../../domain/search/meaning';
 import { queryWords } from '../../domain/search/query';
-import { SEARCH_KINDS, type ResultGroup, type SearchRequest } from '../../domain/search/results';
+import {
+  SEARCH_KINDS,
+  type ResultGroup,
+  type SearchKind,
+  type SearchRequest,
+} from '../../domain/search/results';
 import { createThesaurus, type Thesaurus, type ThesaurusRow } from '../../domain/search/thesaurus';
 import { withoutLooseJamo } from '../../domain/search/typing';
 import type { Database } from '../database';
@@ -37,43 +42,50 @@ const readThesaurus = async (bible: Database): Promise<Thesaurus> =>
 export const isEmpty = (groups: readonly ResultGroup[]): boolean =>
   groups.every(group => group.count === 0);
 
-/** Make one for a library's whole life: it follows the library's changes. */
-export function createSearch(bible: Database, library: Library): Search {
-  const thesaurus = remember(() => readThesaurus(bible));
+type RecordSearch = (plan: Plan, limits: SearchRequest['limits']) => Promise<ResultGroup[]>;
+
+const RECORD_KINDS = SEARCH_KINDS.filter(kind => kind !== 'verse');
+
+function followLibrary(library: Library): { find: RecordSearch; prepare(): Promise<unknown> } {
   const catalogue = remember(() => readCatalogue(library.database));
   library.subscribe(({ kinds }) => {
     if ([...kinds].some(isSearchedKind)) catalogue.forget();
   });
-
-  async function searchRecords(
-    plan: Plan,
-    limits: SearchRequest['limits'],
-  ): Promise<ResultGroup[]> {
+  const find: RecordSearch = async (plan, limits) => {
     const documents = await findDocuments(library.database, await catalogue.get(), plan);
     const byKind = groupBy(documents, ({ part: { document } }) =>
       document.kind === 'phraseMemo' ? 'reflection' : document.kind,
     );
     return Promise.all(
-      SEARCH_KINDS.filter(kind => kind !== 'verse').map(async kind => {
+      RECORD_KINDS.map(async kind => {
         const found = byKind[kind] ?? [];
         const hits = await readHits(library, found.slice(0, limits[kind] ?? 0), markedTerms(plan));
         return { kind, count: found.length, hits };
       }),
     );
-  }
+  };
+  return { find, prepare: catalogue.get };
+}
+
+const noResults = (kind: SearchKind): ResultGroup => ({ kind, count: 0, hits: [] });
+
+/** Make one for a library's whole life, since it follows the library's changes. */
+export function createSearch(bible: Database, library?: Library): Search {
+  const thesaurus = remember(() => readThesaurus(bible));
+  const records = library && followLibrary(library);
 
   async function find(request: SearchRequest): Promise<ResultGroup[]> {
     const { query, meaning, limits } = request;
     const words = queryWords(query);
-    if (words.length === 0) return SEARCH_KINDS.map(kind => ({ kind, count: 0, hits: [] }));
+    if (words.length === 0) return SEARCH_KINDS.map(noResults);
     const plan = meaning
       ? { weighted: expandQuery(words, await thesaurus.get()) }
       : exactPlan(words);
-    const [verses, records] = await Promise.all([
+    const [verses, others] = await Promise.all([
       searchVerses(bible, plan, limits.verse),
-      searchRecords(plan, limits),
+      records?.find(plan, limits) ?? RECORD_KINDS.map(noResults),
     ]);
-    const groups = [verses, ...records];
+    const groups = [verses, ...others];
     const finished = withoutLooseJamo(query);
     return isEmpty(groups) && finished !== query ? find({ ...request, query: finished }) : groups;
   }
@@ -81,6 +93,6 @@ export function createSearch(bible: Database, library: Library): Search {
   return {
     find,
     prepare: async meaning =>
-      void (await Promise.all([catalogue.get(), meaning && thesaurus.get()])),
+      void (await Promise.all([records?.prepare(), meaning && thesaurus.get()])),
   };
 }

@@ -1,4 +1,3 @@
-import intersection from 'lodash/intersection';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import { toVerseId, type VerseKey } from '../../domain/bible/verseKey';
@@ -11,10 +10,17 @@ import { markedTerms, type ExactPlan, type MeaningPlan, type Plan } from './plan
 
 const VERSES_IN_THE_BIBLE = 31_000;
 
+function intersectAscending(a: VerseKey[], b: VerseKey[]): VerseKey[] {
+  let next = 0;
+  return a.filter(key => {
+    while ((b[next] ?? Infinity) < key) next++;
+    return b[next] === key;
+  });
+}
+
 async function findExactly(database: Database, { words, phrase }: ExactPlan): Promise<VerseKey[]> {
-  const keys = intersection(
-    ...(await Promise.all(words.map(word => lookUp(database, 'verse_index', word)))),
-  );
+  const lists = await Promise.all(words.map(word => lookUp(database, 'verse_index', word)));
+  const keys = lists.reduce(intersectAscending);
   if (!phrase || keys.length === 0) return keys;
   const withPhrase = new Set(await lookUp(database, 'verse_index', phrase));
   return partition(keys, key => withPhrase.has(key)).flat();
