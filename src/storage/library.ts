@@ -1,4 +1,4 @@
-import type { RecordFields, RecordKind, UserRecord, VersionVector } from '../domain/records';
+import type { RecordFields, RecordKind, UserRecord } from '../domain/records';
 import type { Database } from './database';
 
 /** Creates or replaces one record. */
@@ -7,11 +7,6 @@ export type Save = {
     kind: Kind;
     id: string;
     fields: RecordFields[Kind];
-    /**
-     * The version that an editor opened, or `{}` when it opened on nothing. If another version has
-     * arrived since, the save counts as a conflict, so neither text is lost.
-     */
-    base?: VersionVector;
   };
 }[RecordKind];
 
@@ -30,7 +25,6 @@ export type Change = Save | Patch | Removal;
 
 export interface LibraryEvent {
   kinds: ReadonlySet<RecordKind>;
-  origin: 'local' | 'sync';
 }
 
 /** Everything that the user has written. */

@@ -1,0 +1,13 @@
+import { v4, v5 } from 'uuid';
+import { toVerseId, type VerseKey } from './bible/verseKey';
+import type { OutlineScope } from './outline/scope';
+
+const NAMESPACE = '6f0c1d5e-8a47-4b1b-9c53-2d7e4a90b3f1';
+
+export const newId = (): string => v4();
+
+// Derived from the passage, so that two devices never make two records for one place.
+export const highlightId = (verse: VerseKey): string =>
+  v5(`highlight/${toVerseId(verse)}`, NAMESPACE);
+export const outlineId = ({ book, chapter }: OutlineScope): string =>
+  v5(`outline/${book}/${chapter ?? 'book'}`, NAMESPACE);

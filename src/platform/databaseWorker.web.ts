@@ -1,0 +1,45 @@
+import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import type { Statement } from '../storage/database';
+import type { DatabaseName, DatabaseReply, DatabaseRequest } from './databaseProtocol';
+
+let databases: Record<DatabaseName, Database>;
+
+/** The pool lists a file only once its import is whole, so an interrupted copy is redone. */
+async function installBible(pool: SAHPoolUtil, url: string, version: string): Promise<string> {
+  const file = `/bible-${version}.db`;
+  if (pool.getFileNames().includes(file)) return file;
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`The Bible could not be loaded (HTTP ${response.status})`);
+  const bytes = await response.arrayBuffer();
+  for (const old of pool.getFileNames()) if (old.startsWith('/bible-')) pool.unlink(old);
+  await pool.importDb(file, bytes);
+  return file;
+}
+
+function run(database: Database, { sql, params }: Statement): unknown[] {
+  return database.selectObjects(sql, params?.length ? [...params] : undefined);
+}
+
+async function answer(request: DatabaseRequest): Promise<unknown[]> {
+  if (request.action === 'open') {
+    const pool = await (await initSqlite()).installOpfsSAHPoolVfs({ name: 'bible-study-notes' });
+    const bible = await installBible(pool, request.bibleUrl, request.bibleVersion);
+    databases = { bible: new pool.OpfsSAHPoolDb(bible), user: new pool.OpfsSAHPoolDb('/user.db') };
+    return [];
+  }
+  const database = databases[request.name];
+  if (request.action === 'all') return run(database, request.statement);
+  database.transaction(() => request.statements.forEach(statement => run(database, statement)));
+  return [];
+}
+
+let queue = Promise.resolve();
+onmessage = ({ data }: MessageEvent<DatabaseRequest>) => {
+  queue = queue
+    .then(() => answer(data))
+    .then(
+      (rows): DatabaseReply => ({ rows }),
+      (error: unknown): DatabaseReply => ({ error: String(error) }),
+    )
+    .then(reply => postMessage(reply));
+};

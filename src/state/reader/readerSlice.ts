@@ -1,0 +1,109 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { chapterPassage, toPassageId, type Passage } from '../../domain/bible/passage';
+import type { TranslationId } from '../../domain/bible/verse';
+import { verseKey, type VerseKey } from '../../domain/bible/verseKey';
+import {
+  chapterBeside,
+  clampSplit,
+  newPane,
+  otherSide,
+  travel,
+  visit,
+  type Pane,
+  type Side,
+} from '../../domain/panes';
+
+export interface ReaderState {
+  a: Pane;
+  b: Pane | null;
+  active: Side;
+  /** The first pane's share of the screen. */
+  split: number;
+  recentPairs: [Passage, Passage][];
+  /** The cross-references that one pane is stepping through. */
+  tour: { side: Side; stops: Passage[]; index: number } | null;
+}
+
+export const initialReader: ReaderState = {
+  a: newPane(chapterPassage(verseKey(1, 1, 1)), 'krv'),
+  b: null,
+  active: 'a',
+  split: 0.5,
+  recentPairs: [],
+  tour: null,
+};
+
+const RECENT_PAIRS = 5;
+const pairId = (pair: Passage[]): string => pair.map(toPassageId).sort().join();
+
+function send(state: ReaderState, side: Side, passage: Passage, translation?: TranslationId): void {
+  const pane = state[side];
+  state[side] = pane
+    ? visit(pane, passage, translation)
+    : newPane(passage, translation ?? state.a.translation);
+  if (state.tour?.side === side) state.tour = null;
+}
+
+type On<Payload = object> = PayloadAction<{ side: Side } & Payload>;
+
+export const readerSlice = createSlice({
+  name: 'reader',
+  initialState: initialReader,
+  reducers: {
+    open(state, { payload }: On<{ passage: Passage; translation?: TranslationId }>) {
+      send(state, payload.side, payload.passage, payload.translation);
+      if (!state.b) return;
+      const pair: [Passage, Passage] = [state.a.passage, state.b.passage];
+      const others = state.recentPairs.filter(recent => pairId(recent) !== pairId(pair));
+      state.recentPairs = [pair, ...others].slice(0, RECENT_PAIRS);
+    },
+    turn(state, { payload: { side, step } }: On<{ step: 1 | -1 }>) {
+      const pane = state[side];
+      const chapter = pane && chapterBeside(pane.passage, step);
+      if (chapter) send(state, side, chapter);
+    },
+    travel(state, { payload: { side, way } }: On<{ way: 'back' | 'forward' }>) {
+      const pane = state[side];
+      if (pane) state[side] = travel(pane, way);
+      state.tour = null;
+    },
+    tour(state, { payload }: On<{ stops: Passage[]; index: number }>) {
+      const stop = payload.stops[payload.index];
+      if (!stop) return;
+      send(state, payload.side, stop);
+      state.tour = payload;
+    },
+    scrolled(state, { payload }: On<{ top: VerseKey }>) {
+      const pane = state[payload.side];
+      if (pane) pane.top = payload.top;
+    },
+    translate(state, { payload }: On<{ translation: TranslationId }>) {
+      const pane = state[payload.side];
+      if (pane) pane.translation = payload.translation;
+    },
+    activate(state, { payload }: On) {
+      if (state[payload.side]) state.active = payload.side;
+    },
+    resize(state, { payload }: PayloadAction<number>) {
+      state.split = clampSplit(payload);
+    },
+    swap(state) {
+      if (!state.b) return;
+      // Each list stays where it is and is sent to the other's place.
+      const jumps = Math.max(state.a.jumps, state.b.jumps) + 1;
+      [state.a, state.b] = [
+        { ...state.b, jumps },
+        { ...state.a, jumps },
+      ];
+      state.active = otherSide(state.active);
+      if (state.tour) state.tour.side = otherSide(state.tour.side);
+    },
+    close(state, { payload }: On) {
+      if (!state.b) return;
+      if (payload.side === 'a') state.a = { ...state.b, jumps: state.a.jumps + 1 };
+      Object.assign(state, { b: null, active: 'a', tour: null });
+    },
+  },
+});
+
+export const reader = readerSlice.actions;

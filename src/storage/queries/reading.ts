@@ -1,0 +1,48 @@
+import type { VerseRange } from '../../domain/bible/passage';
+import type { TranslationId, Verse } from '../../domain/bible/verse';
+import { bookOf, chapterOf, fromVerseId, type VerseKey } from '../../domain/bible/verseKey';
+import type { HighlightColor, Outline } from '../../domain/records';
+import type { Bible } from '../bible/bible';
+import type { Library } from '../library';
+
+export interface Reading {
+  translation: TranslationId;
+  range: VerseRange;
+  verses: Verse[];
+  /** The outlines of the range's chapters, and of their books. */
+  outlines: Outline[];
+  highlights: Map<VerseKey, HighlightColor>;
+  bookmarked: Set<VerseKey>;
+}
+
+const ON_VERSES =
+  'WHERE id IN (SELECT recordId FROM verse_link WHERE kind = ? AND startKey BETWEEN ? AND ?)';
+
+/** All that a pane shows, in one read, so that nothing arrives after the first paint. */
+export async function loadReading(
+  bible: Bible,
+  library: Library,
+  translation: TranslationId,
+  range: VerseRange,
+): Promise<Reading> {
+  const { start, end } = range;
+  const [verses, outlines, highlights, bookmarks] = await Promise.all([
+    bible.verses(translation, range),
+    library.select(
+      'outline',
+      `WHERE book BETWEEN ? AND ?
+       AND (chapter IS NULL OR (book, chapter) BETWEEN (?, ?) AND (?, ?))`,
+      [bookOf(start), bookOf(end), bookOf(start), chapterOf(start), bookOf(end), chapterOf(end)],
+    ),
+    library.select('highlight', ON_VERSES, ['highlight', start, end]),
+    library.select('bookmark', ON_VERSES, ['bookmark', start, end]),
+  ]);
+  return {
+    translation,
+    range,
+    verses,
+    outlines,
+    highlights: new Map(highlights.map(mark => [fromVerseId(mark.verseId), mark.color])),
+    bookmarked: new Set(bookmarks.filter(b => !b.wholeChapter).map(b => fromVerseId(b.verseId))),
+  };
+}

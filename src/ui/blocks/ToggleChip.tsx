@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, layout, space } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Tap } from './Tap';
+
+interface ToggleChipProps {
+  label: string;
+  on: boolean;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+export function ToggleChip({ label, on, icon, onPress }: ToggleChipProps): ReactElement {
+  const tone = on ? 'page' : 'text';
+  const shown = on ? 'check' : icon;
+  return (
+    <Tap role="switch" aria-checked={on} aria-label={label} onPress={onPress}>
+      <View style={[layout.row, styles.chip, on && { backgroundColor: color.primary }]}>
+        {shown && <Icon icon={shown} size={15} tone={tone} />}
+        <Label size="small" tone={tone}>
+          {label}
+        </Label>
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    gap: 2,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: 16,
+    borderWidth: 1,
+    borderColor: color.band,
+    backgroundColor: color.page,
+  },
+});

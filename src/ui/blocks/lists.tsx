@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, layout, space } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Tap, type TapProps } from './Tap';
+
+/** The grey strip that names a group of rows. */
+export function Band({ children }: { children: string }): ReactElement {
+  return (
+    <Label role="heading" size="small" tone="quiet" style={styles.band}>
+      {children}
+    </Label>
+  );
+}
+
+interface ListRowProps extends TapProps {
+  title: string;
+  detail?: ReactNode;
+  note?: string;
+  icon?: IconName;
+}
+
+export function ListRow({ title, detail, note, icon, ...tap }: ListRowProps): ReactElement {
+  return (
+    <Tap {...tap} style={[layout.row, layout.divided, styles.row, tap.style]}>
+      {icon && <Icon icon={icon} />}
+      <View style={layout.fill}>
+        <Label bold={Boolean(detail)}>{title}</Label>
+        {Boolean(detail) && (
+          <Label size="small" tone="preview" numberOfLines={3}>
+            {detail}
+          </Label>
+        )}
+      </View>
+      {Boolean(note) && (
+        <Label size="small" tone="quiet">
+          {note}
+        </Label>
+      )}
+    </Tap>
+  );
+}
+
+export function EmptyState(props: { text: string; children?: ReactNode }): ReactElement {
+  return (
+    <View style={[layout.padded, styles.empty]}>
+      <Label tone="quiet" style={{ textAlign: 'center' }}>
+        {props.text}
+      </Label>
+      {props.children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { backgroundColor: color.band, paddingHorizontal: space.l, paddingVertical: space.s },
+  row: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.m },
+  empty: { alignItems: 'center', paddingVertical: 64 },
+});

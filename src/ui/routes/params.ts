@@ -1,0 +1,40 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useCallback } from 'react';
+import type { Passage } from '../../domain/bible/passage';
+import type { VerseKey } from '../../domain/bible/verseKey';
+import type { OutlineScope } from '../../domain/outline/scope';
+import type { Side } from '../../domain/panes';
+import { reader } from '../../state/reader/readerSlice';
+import { useAppStore } from '../../state/store';
+
+export type TabParams = Record<'Bible' | 'Notes' | 'Materials' | 'Search' | 'Tags', undefined>;
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Picker: { side: Side; step: 'book' | 'chapter' };
+  OutlineEditor: { scope: OutlineScope; splitAt?: VerseKey };
+  BookOutline: { book: number };
+  Bookmarks: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export const useRoutes = (): NativeStackNavigationProp<StackParams> => useNavigation();
+
+/** Shows a passage in the reader, by default in the active pane. */
+export function useOpenPassage(): (passage: Passage, side?: Side) => void {
+  const routes = useRoutes();
+  const store = useAppStore();
+  return useCallback(
+    (passage, side = store.getState().reader.active) => {
+      store.dispatch(reader.open({ side, passage }));
+      routes.popTo('Tabs', { screen: 'Bible' });
+    },
+    [routes, store],
+  );
+}

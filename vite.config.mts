@@ -1,0 +1,32 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { bibleAsset } from './web/build/bibleAsset';
+import { worklets } from './web/build/worklets';
+
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ command }) => ({
+  root: 'web',
+  base: './',
+  plugins: [worklets(), react(), bibleAsset()],
+  define: {
+    __DEV__: String(command === 'serve'),
+    global: 'globalThis',
+    'process.env.JEST_WORKER_ID': 'undefined',
+  },
+  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  optimizeDeps: {
+    exclude: ['@sqlite.org/sqlite-wasm'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [worklets()] },
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 3000,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes },
+  },
+  worker: { format: 'es' },
+}));

@@ -1,0 +1,34 @@
+@font-face {
+  font-family: 'Noto Sans KR';
+  font-weight: 400;
+  src: url('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf');
+}
+@font-face {
+  font-family: 'Noto Sans KR';
+  font-weight: 700;
+  src: url('@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  word-break: keep-all;
+}
+/* The verse lists keep their own place when rows change size. */
+* {
+  overflow-anchor: none;
+}
+input:focus,
+textarea:focus {
+  outline-color: #1a7774;
+}
