@@ -41,6 +41,8 @@ export interface Library {
   ): Promise<UserRecord<Kind>[]>;
   /** The one write path: records, search index and sync queue change in one transaction. */
   write(changes: readonly Change[]): Promise<void>;
+  /** A number that grows with each commit to any of these kinds. */
+  revision(kinds: readonly RecordKind[]): number;
   /** Tells of each commit. Returns the function that unsubscribes. */
   subscribe(listener: (event: LibraryEvent) => void): () => void;
 }

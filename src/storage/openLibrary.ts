@@ -28,6 +28,7 @@ function nextVersion(change: Change, before: Stored | undefined, writer: string)
 export async function openLibrary(database: Database, writer: string): Promise<Library> {
   await migrate(database);
   const listeners = new Set<(event: LibraryEvent) => void>();
+  const commits = new Map<RecordKind, number>();
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   async function select<Kind extends RecordKind>(
@@ -62,12 +63,14 @@ export async function openLibrary(database: Database, writer: string): Promise<L
     });
     await database.transact(statements);
     const kinds = new Set(changes.map(change => change.kind));
+    for (const kind of kinds) commits.set(kind, (commits.get(kind) ?? 0) + 1);
     for (const listener of listeners) listener({ kinds });
   }
 
   return {
     database,
     select,
+    revision: kinds => kinds.reduce((sum, kind) => sum + (commits.get(kind) ?? 0), 0),
     get: async (kind, id) => (await select(kind, 'WHERE id = ?', [id]))[0],
     write(changes) {
       const done = lastWrite.then(() => commit(changes));

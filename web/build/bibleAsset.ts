@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import type { Plugin } from 'vite';
-import { BIBLE_DATABASE_PATH } from '../../tools/paths';
+import { BIBLE_DATABASE_PATH, BIBLE_MANIFEST_PATH } from '../../tools/paths';
 
 /** Serves the built Bible database, and tells the app its address and version. */
 export function bibleAsset(): Plugin {
-  const manifest = readFileSync(BIBLE_DATABASE_PATH.replace(/db$/, 'json'), 'utf8');
+  const manifest = readFileSync(BIBLE_MANIFEST_PATH, 'utf8');
   const { version } = JSON.parse(manifest) as { version: string };
   const url = `bible-${version}.db`;
   return {

@@ -39,8 +39,8 @@ export interface Bible {
   translations: readonly TranslationId[];
   /** The rows that cover any verse of the range, in the translation's own order. */
   verses(translation: TranslationId, range: VerseRange): Promise<Verse[]>;
-  /** Links that leave the range, most votes first. */
-  crossReferences(range: VerseRange): Promise<CrossReference[]>;
+  /** Links that leave the range, most votes first; with `into`, only those that begin there. */
+  crossReferences(range: VerseRange, into?: VerseRange): Promise<CrossReference[]>;
   /** Parallels that touch the range, with printed links taken both ways. */
   parallels(range: VerseRange): Promise<Parallel[]>;
   /** Sections that touch the range, in reading order. */

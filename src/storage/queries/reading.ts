@@ -1,9 +1,15 @@
 import type { VerseRange } from '../../domain/bible/passage';
 import type { TranslationId, Verse } from '../../domain/bible/verse';
 import { bookOf, chapterOf, fromVerseId, type VerseKey } from '../../domain/bible/verseKey';
-import type { HighlightColor, Outline } from '../../domain/records';
+import type { HighlightColor, Outline, PhraseMemo } from '../../domain/records';
 import type { Bible } from '../bible/bible';
 import type { Library } from '../library';
+
+/** A run of verses that a reflection is about. */
+export interface LinkedNote extends VerseRange {
+  id: string;
+  title: string;
+}
 
 export interface Reading {
   translation: TranslationId;
@@ -13,6 +19,8 @@ export interface Reading {
   outlines: Outline[];
   highlights: Map<VerseKey, HighlightColor>;
   bookmarked: Set<VerseKey>;
+  memos: PhraseMemo[];
+  links: LinkedNote[];
 }
 
 const ON_VERSES =
@@ -26,7 +34,7 @@ export async function loadReading(
   range: VerseRange,
 ): Promise<Reading> {
   const { start, end } = range;
-  const [verses, outlines, highlights, bookmarks] = await Promise.all([
+  const [verses, outlines, highlights, bookmarks, memos, links] = await Promise.all([
     bible.verses(translation, range),
     library.select(
       'outline',
@@ -36,12 +44,21 @@ export async function loadReading(
     ),
     library.select('highlight', ON_VERSES, ['highlight', start, end]),
     library.select('bookmark', ON_VERSES, ['bookmark', start, end]),
+    library.select('phraseMemo', ON_VERSES, ['phraseMemo', start, end]),
+    library.database.all<LinkedNote>(
+      `SELECT id, title, startKey AS start, endKey AS end
+       FROM verse_link JOIN reflection ON id = recordId
+       WHERE kind = 'reflection' AND startKey <= ? AND endKey >= ? ORDER BY startKey`,
+      [end, start],
+    ),
   ]);
   return {
     translation,
     range,
     verses,
     outlines,
+    memos,
+    links,
     highlights: new Map(highlights.map(mark => [fromVerseId(mark.verseId), mark.color])),
     bookmarked: new Set(bookmarks.filter(b => !b.wholeChapter).map(b => fromVerseId(b.verseId))),
   };

@@ -1,0 +1,81 @@
+import type { VerseRange } from '../../bible/passage';
+import { plainSigns, type ReferenceProblem } from '../../references/grammar';
+import { parseRange } from '../../references/parseReference';
+import type { OutlineScope } from '../scope';
+
+export interface OutlineLine {
+  indent: number;
+  /** The kind of numbering, the same for all lines of one level; empty for none. */
+  style: string;
+  heading: string;
+  range?: VerseRange;
+  problem?: ReferenceProblem;
+}
+
+const ORDINALS = '가나다라마바사아자차카타파하';
+const MARKER = new RegExp(
+  String.raw`^(?:#{1,6}\s|[-*+]\s|[•·∙◦▪■□●○◆◇▶▷※\uf0a7\uf0b7①-⑳㉠-㉻⑴-⒇]|[Ⅰ-ⅿ]+[.)]?` +
+    String.raw`|\((?:\d+|[a-z]|[${ORDINALS}])\)|\d+(?:\.\d+)+\.?\s|\d+[.)](?!\d+[-절])` +
+    String.raw`|(?:[IVXLCDM]+|[ivx]+|([A-Za-z])\1*|[가-힣]{1,3}(?=[.)]\s)|[${ORDINALS}])[.)]|(?:첫|둘|셋|넷|다섯|여섯|일곱|여덟|아홉|열)째[,.:]?)\s*`,
+);
+
+function styleOf(marker: string, romanSeen: boolean): string {
+  const roman = /^(?:[IVX]+|[IVXLCDM]{2,})[.)]/.test(marker) && (romanSeen || marker[0] === 'I');
+  if (roman || /^[Ⅰ-Ⅿ]/.test(marker)) return 'Ⅰ';
+  return marker
+    .replace(/\d+/g, '1')
+    .replace(/[A-Z]+/, 'A')
+    .replace(/[a-z]+/, 'a')
+    .replace(/[가-힣]+째.?/, '째')
+    .replace(/[가-힣]+(?=[.)])/, '가')
+    .replace(/[①-⑳]/, '①')
+    .replace(/[⑴-⒇]/, '⑴')
+    .replace(/[㉠-㉻]/, '㉠');
+}
+
+type Cut = [headingFrom: number, headingTo: number, range: string];
+
+/** The ways to cut a line into heading and range, the likeliest first. */
+function cuts(line: string): Cut[] {
+  const last = /[([]([^()[\]]*)[)\]][\s.*_]*$/.exec(line);
+  const first = /^[([]([^()[\]]*)[)\]]/.exec(line);
+  const breaks = [...line.matchAll(/[\s,:|]+|(?<=[가-힣])(?=\d)/g)].map(match => match.index);
+  const tails = breaks.map((at): Cut => [0, at, line.slice(at).replace(/^[\s,:|]+/, '')]);
+  const heads = breaks.map((at): Cut => [at, line.length, line.slice(0, at)]).reverse();
+  const loose = [...tails, ...heads.filter(([, , range]) => /^(?:v+\.?\s*)?\d|\d[:장]/.test(range))];
+  const isBare = ([, , range]: Cut): boolean => /^\d+$/.test(range);
+  return [
+    ...(last ? [[0, last.index, last[1]] as Cut] : []),
+    ...(first ? [[first[0].length, line.length, first[1]] as Cut] : []),
+    ...loose.filter(cut => !isBare(cut)),
+    // A lone number is a verse only in a column of its own: "12 제자" is a heading.
+    ...loose.filter(cut => isBare(cut) && /^ *[\t|,]/.test(line.slice(cut[0] || cut[1]))),
+  ];
+}
+
+const unwrap = (heading: string): string =>
+  heading
+    .replace(/^[\s,:|：–—-]+|[\s,:|：–—…·-]+$/g, '')
+    .replace(/^"(.*)"$/, (_, quoted: string) => quoted.replace(/""/g, '"'));
+
+export function readLine(raw: string, scope: OutlineScope, romanSeen: boolean): OutlineLine {
+  const body = raw.trim().replace(/^\|\s*|\s*\|$/g, '').replace(/^\*\*(.*)\*\*$/, '$1');
+  const indent = (/^\s*/.exec(raw)?.[0] ?? '').replace(/[\t\u3000]/g, '    ').length;
+  // Folding turns every dash into a hyphen and keeps the length, so offsets hold for `body`.
+  const marker = (MARKER.exec(plainSigns(body)) ?? /^\d+\t(?=.*\t)/.exec(body))?.[0] ?? '';
+  const text = body.slice(marker.length);
+  const line = { indent, style: styleOf(plainSigns(marker).trim(), romanSeen), heading: text };
+  let problem: ReferenceProblem | undefined;
+  for (const [from, to, range] of cuts(plainSigns(text))) {
+    const parsed = parseRange(range, scope);
+    const cut = text.slice(from, to).trim();
+    const bracketed = from === 0 && /[([（]/.test(text.charAt(to));
+    const heading = (bracketed ? cut : unwrap(cut)).replace(/^\*\*(.*)\*\*$/, '$1');
+    if (parsed.passage) return { ...line, heading, range: parsed.passage };
+    if (!/unreadable|Book/.test(parsed.problem.code)) {
+      problem = parsed.problem;
+      break;
+    }
+  }
+  return { ...line, problem };
+}

@@ -1,0 +1,55 @@
+import { expect, test } from '@jest/globals';
+import fc from 'fast-check';
+import { readJsonLines } from '../../../test/shared';
+import { describeReferenceProblem } from '../../ui/messages/referenceProblems';
+import { formatPassage } from '../bible/citation';
+import { chapterPassage, parsePassageId, toPassageId, versePassage, versesOf } from '../bible/passage';
+import { findReferences } from './findReferences';
+import { parseReference } from './parseReference';
+
+test.each([
+  ['롬 8:28-30', 'ROM.8.28-ROM.8.30'],
+  ['롬8', 'ROM.8'],
+  ['롬 8 28', 'ROM.8.28'],
+  ['롬 8장 28', 'ROM.8.28'],
+  ['시 23편', 'PSA.23'],
+  ['요한1서 4장', '1JN.4'],
+  ['요한1서', '1JN.1'],
+  ['John 3:16', 'JHN.3.16'],
+  ['1 cor. 13', '1CO.13'],
+  ['jn 3.16', 'JHN.3.16'],
+  ['ㄹㅁㅅ', 'ROM.1'],
+  ['ㄹㅁㅅ 8', 'ROM.8'],
+  ['롬 9:2', 'ROM.9.1'],
+  ['유 3', 'JUD.1.3'],
+  ['마태복음 ５～７장'.normalize('NFD'), 'MAT.5-MAT.7'],
+  ['창 50:26-출 1:3', 'GEN.50.26-EXO.1.3'],
+  ['롬 17', '로마서는 16장까지 있습니다'],
+  ['시 151', '시편은 150편까지 있습니다'],
+  ['요 3:37', '요한복음 3장은 36절까지 있습니다'],
+  ['롬 8:30-28', '범위의 끝이 시작보다 앞에 있습니다'],
+  ['도마 1', '성경에 없는 책입니다: 도마'],
+  ['고린도 1', '어느 책인지 골라 주세요: 고린도전서, 고린도후서'],
+])('typing %s gives %s', (typed, expected) => {
+  const { passage, problem } = parseReference(typed);
+  expect(passage ? toPassageId(passage) : describeReferenceProblem(problem, 'ko')).toBe(expected);
+});
+
+test('citations and passage ids read back as the same verses', () => {
+  const all = versesOf(parsePassageId('GEN.1-REV.22'));
+  const property = fc.property(fc.nat(all.length - 91), fc.nat(90), fc.boolean(), (at, more, whole) => {
+    const passage = (whole ? chapterPassage : versePassage)(all[at], all[at + more]);
+    expect(parsePassageId(toPassageId(passage))).toEqual(passage);
+    for (const language of ['ko', 'en']) {
+      expect(parseReference(formatPassage(passage, language)).passage).toEqual(passage);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+test('documents give the labelled references', () => {
+  const wrong = readJsonLines('test/fixtures/references.jsonl')
+    .map(sample => ({ ...sample, got: findReferences(sample.text).map(m => toPassageId(m.passage)) }))
+    .filter(({ refs, got }) => refs.join() !== got.join());
+  expect(wrong).toEqual([]);
+});
