@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { bibleAsset } from './web/build/bibleAsset';
+import { offline } from './web/build/offline';
 import { worklets } from './web/build/worklets';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -9,7 +10,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ command }) => ({
   root: 'web',
   base: './',
-  plugins: [worklets(), react(), bibleAsset()],
+  plugins: [worklets(), react(), bibleAsset(), offline()],
   define: {
     __DEV__: String(command === 'serve'),
     global: 'globalThis',

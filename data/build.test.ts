@@ -22,7 +22,9 @@ const expected = name => tabRows(readFileSync(sharedPath('expected', `${name}.ts
       rows.push(verses.map(verse => `${id(verse.key)} ${verse.text}`));
     }
     expect(rows).toHaveLength(1189);
-    expect(rows.flat()).toEqual(expected('krv').map(([b, c, v, , text]) => `${b}.${c}.${v} ${text}`));
+    expect(rows.flat()).toEqual(
+      expected('krv').map(([b, c, v, , text]) => `${b}.${c}.${v} ${text}`),
+    );
     expect(statSync(BIBLE_DATABASE_PATH).size).toBeLessThan(40e6);
   });
 
@@ -36,7 +38,9 @@ const expected = name => tabRows(readFileSync(sharedPath('expected', `${name}.ts
       r => [id(r.verse), id(r.start), r.end === r.start ? '' : id(r.end), r.votes],
     ],
   ])('%s agree to 99.5%', async (name, table, spell) => {
-    const built = new Set((await bible.database.all(`SELECT * FROM ${table}`)).map(r => spell(r).join()));
+    const built = new Set(
+      (await bible.database.all(`SELECT * FROM ${table}`)).map(r => spell(r).join()),
+    );
     const wanted = expected(name).map(row => row.slice(0, 4).join());
     const missing = wanted.filter(row => !built.has(row));
     const agreement = (wanted.length - missing.length) / Math.max(wanted.length, built.size);
@@ -55,7 +59,8 @@ const expected = name => tabRows(readFileSync(sharedPath('expected', `${name}.ts
   });
 
   test('a word has the Hanja of its verse', async () => {
-    const injaIn = async verse => (await bible.hanja(fromVerseId(verse))).find(w => w.word === '인자');
+    const injaIn = async verse =>
+      (await bible.hanja(fromVerseId(verse))).find(w => w.word === '인자');
     expect(await injaIn('MAT.8.20')).toMatchObject({ hanja: '人子', readings: { length: 2 } });
     expect(await injaIn('PSA.51.1')).toMatchObject({ hanja: '仁慈' });
   });

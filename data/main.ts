@@ -1,6 +1,13 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import memoize from 'lodash/memoize';
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { Statement } from '../src/storage/database';
 import { BIBLE_DATABASE_PATH, BIBLE_MANIFEST_PATH, SHARED_PATH } from '../tools/paths';
@@ -28,7 +35,9 @@ async function findSources(): Promise<Sources | undefined> {
       downloadFrom: folder ? undefined : 'https://raw.githubusercontent.com',
       onDownload(done, total) {
         const bar = '#'.repeat(Math.round((done / total) * 30)).padEnd(30, '.');
-        process.stderr.write(`\rDownloading [${bar}] ${done}/${total}${done === total ? '\n' : ''}`);
+        process.stderr.write(
+          `\rDownloading [${bar}] ${done}/${total}${done === total ? '\n' : ''}`,
+        );
       },
     });
   } catch (error) {
@@ -47,7 +56,10 @@ async function toDatabaseFile(statements: Statement[]): Promise<Uint8Array> {
   const prepare = memoize((sql: string) => database.prepare(sql));
   database.transaction(() => {
     for (const { sql, params } of statements) {
-      if (params) prepare(sql).bind([...params]).stepReset();
+      if (params)
+        prepare(sql)
+          .bind([...params])
+          .stepReset();
       else database.exec(sql);
     }
   });

@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#ffffff" />
+    <link rel="icon" href="./icon.svg" />
+    <link rel="manifest" href="./manifest.json" />
     <title>성경 연구 노트</title>
   </head>
   <body>

@@ -7,3 +7,5 @@ for (const weight of [400, 700]) void document.fonts.load(`${weight} 1em "Noto S
 
 const root = document.getElementById('root');
 if (root) createRoot(root).render(<App />);
+
+if (import.meta.env.PROD) void navigator.serviceWorker.register('./serviceWorker.js');

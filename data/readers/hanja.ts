@@ -49,7 +49,8 @@ export function readHanja(files: Map<string, Buffer>, krv: TextRow[]): HanjaPlac
   const places = new Map<string, HanjaPlace>();
   for (const [chapter, rows] of Object.entries(groupBy(krv, row => chapterStart(row.key)))) {
     const text = (mixed[chapter] ?? []).map(row => row.text).join(' ');
-    for (const place of placeChapter(text, rows)) places.set(`${place.verse} ${place.start}`, place);
+    for (const place of placeChapter(text, rows))
+      places.set(`${place.verse} ${place.start}`, place);
   }
   for (const [id = '', start, word = '', hanja] of readTable('hanja-corrections')) {
     const verse = fromVerseId(id);

@@ -20,7 +20,9 @@ export function readBookFiles(files: Map<string, Buffer>): TextRow[] {
     return (JSON.parse(String(file)) as BookFile).chapters.flatMap(({ chapter, verses }) =>
       verses.map(({ verse, text }) => ({ key: verseKey(book.number, chapter, verse), text })),
     );
-  }).filter((row, index, rows) => rowKey(row.key) === row.key || row.text !== rows[index - 1]?.text);
+  }).filter(
+    (row, index, rows) => rowKey(row.key) === row.key || row.text !== rows[index - 1]?.text,
+  );
 }
 
 export function readKrv(books: Map<string, Buffer>, titlesCsv: Buffer): TextRow[] {

@@ -11,3 +11,5 @@ export const highlightId = (verse: VerseKey): string =>
   v5(`highlight/${toVerseId(verse)}`, NAMESPACE);
 export const outlineId = ({ book, chapter }: OutlineScope): string =>
   v5(`outline/${book}/${chapter ?? 'book'}`, NAMESPACE);
+export const summaryId = (book: number, chapter: number): string =>
+  v5(`summary/${book}/${chapter}`, NAMESPACE);

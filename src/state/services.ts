@@ -1,12 +1,14 @@
-import { createContext, useContext, useEffect } from 'react';
-import useSWR, { type SWRResponse } from 'swr';
+import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
+import useSWR, { useSWRConfig, type SWRResponse } from 'swr';
 import type { RecordKind } from '../domain/records';
 import type { Bible } from '../storage/bible/bible';
 import type { Library } from '../storage/library';
+import type { Search } from '../storage/search/search';
 
 export interface Services {
   bible: Bible;
   library: Library;
+  search: Search;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -16,6 +18,10 @@ export function useServices(): Services {
   if (!services) throw new Error('The databases are not open');
   return services;
 }
+
+/** SWR never forgets an answer by itself. */
+const CACHED_ANSWERS = 60;
+const inUse = new Map<string, number>();
 
 /**
  * A database read, repeated whenever a record of the given kinds is written. The last answer stays
@@ -27,22 +33,29 @@ export function useQuery<Data>(
   read: (services: Services) => Promise<Data>,
 ): SWRResponse<Data, Error> {
   const services = useServices();
-  const query = useSWR<Data, Error>(key, () => read(services), {
+  const { library } = services;
+  // In the key, so that an answer cached before a write is never shown after it.
+  const revision = useSyncExternalStore(library.subscribe, () => library.revision(kinds));
+  const { cache } = useSWRConfig();
+  const cacheKey = key && JSON.stringify([key, revision]);
+  useEffect(() => {
+    const surplus = [...cache.keys()].slice(0, -CACHED_ANSWERS);
+    for (const old of surplus) if (!inUse.has(old)) cache.delete(old);
+    if (!cacheKey) return;
+    inUse.set(cacheKey, (inUse.get(cacheKey) ?? 0) + 1);
+    return () => {
+      const users = (inUse.get(cacheKey) ?? 1) - 1;
+      if (users > 0) inUse.set(cacheKey, users);
+      else inUse.delete(cacheKey);
+    };
+  }, [cache, cacheKey]);
+  return useSWR<Data, Error>(cacheKey, () => read(services), {
     keepPreviousData: true,
+    revalidateIfStale: false,
     revalidateOnFocus: false,
     revalidateOnReconnect: false,
-    dedupingInterval: 0,
     // SWR's own comparison cannot see into a Map or a Set.
     compare: Object.is,
+    dedupingInterval: 0,
   });
-  const { mutate } = query;
-  const watched = kinds.join();
-  useEffect(
-    () =>
-      services.library.subscribe(event => {
-        if (watched.split(',').some(kind => event.kinds.has(kind as RecordKind))) void mutate();
-      }),
-    [services, watched, mutate],
-  );
-  return query;
 }

@@ -12,7 +12,9 @@ export function quotePassage(
   { translation, verses }: { translation: TranslationId; verses: readonly Verse[] },
   language: Language,
 ): string {
-  const quoted = verses.filter(({ key, lastKey }) => rangesOverlap(passage, { start: key, end: lastKey }));
+  const quoted = verses.filter(({ key, lastKey }) =>
+    rangesOverlap(passage, { start: key, end: lastKey }),
+  );
   const lines = quoted.map(({ label, text }) => (quoted.length > 1 ? `${label} ${text}` : text));
   const citation = `${formatPassage(passage, language)}, ${translationName(translation, language)}`;
   return `${lines.join('\n')}\n(${citation})`;

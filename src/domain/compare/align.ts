@@ -21,13 +21,13 @@ export interface Match {
   score: number;
 }
 
-const CROSS_REFERENCE_BONUS = 0.08;
+const CROSS_REFERENCE_BONUS = 0.06;
 const FOCUS_BONUS = 0.1;
 const NEIGHBOUR_SHARE = 0.3;
-const LEAST_LIKENESS = 0.1;
-const LEAST_SCORE = 0.26;
+const LEAST_LIKENESS = 0.015;
+const LEAST_SCORE = 0.125;
 /** A verse joins a partner that prefers another only on this much likeness of its own. */
-const LEAST_SECOND_LIKENESS = 0.22;
+const LEAST_SECOND_LIKENESS = 0.05;
 
 /** Shared rare syllable pairs, measured so that a verse can also match part of a longer one. */
 function likeness(a: readonly Candidate[], b: readonly Candidate[], hints: AlignmentHints) {

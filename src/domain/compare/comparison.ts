@@ -28,9 +28,11 @@ export interface ReadingPoint {
 export function matchByKey({ a, b }: PairedRow): Match[] {
   const rangeOf = (verse: Verse) => ({ start: verse.key, end: verse.lastKey });
   const others = b.map(rangeOf);
-  return a.map(rangeOf).flatMap((own, i) =>
-    others.flatMap((other, j) => (rangesOverlap(own, other) ? [{ a: i, b: j, score: 1 }] : [])),
-  );
+  return a
+    .map(rangeOf)
+    .flatMap((own, i) =>
+      others.flatMap((other, j) => (rangesOverlap(own, other) ? [{ a: i, b: j, score: 1 }] : [])),
+    );
 }
 
 /** Verses without a partner get no marks: everything in them would differ. */

@@ -24,7 +24,8 @@ function dictionaryForm(stem: string, forms: string[]): string {
   if (stem < '가') return sortBy(forms, 'length')[0] ?? stem;
   if (/[롭럽]$/.test(stem)) return `${stem}다`;
   const next = forms[0]?.charAt(stem.length) ?? '';
-  const belongs = /[함와도아리사라나로기지자]/.test(next) && forms.every(f => f[stem.length] === next);
+  const belongs =
+    /[함와도아리사라나로기지자]/.test(next) && forms.every(f => f[stem.length] === next);
   return belongs ? dictionaryForm(stem + next, forms) : stem;
 }
 
@@ -54,7 +55,9 @@ export function sharedWords(verses: PairedRow, rarity: (pair: string) => number)
           : word.endsWith('다') || forms.some(isNoun);
     if (!telling) return [];
     const weight = Math.max(3, ...syllablePairs(root).map(rarity));
-    return [{ word, uses: { a, b }, score: weight * Math.log(1 + a.length) * Math.log(1 + b.length) }];
+    return [
+      { word, uses: { a, b }, score: weight * Math.log(1 + a.length) * Math.log(1 + b.length) },
+    ];
   });
   return sortBy(scored, shared => -shared.score).slice(0, MOST_SHOWN);
 }

@@ -11,7 +11,9 @@ export function rankParallels<Link extends { here: Passage; overlap: number }>(
   inView: VerseKey,
 ): Link[] {
   const distance = ({ here }: Link): number =>
-    containsVerse(here, inView) ? 0 : Math.min(Math.abs(here.start - inView), Math.abs(here.end - inView));
+    containsVerse(here, inView)
+      ? 0
+      : Math.min(Math.abs(here.start - inView), Math.abs(here.end - inView));
   return sortBy(
     links,
     link => distance(link) > 0,

@@ -13,7 +13,9 @@ export interface Mention {
 const LONGEST_NAME = 18;
 const LETTER = /[가-힣a-z]/i;
 /** Abbreviations that are also everyday words before a number: "about 5 sheets", "3 poems". */
-const EVERYDAY = new Set('약 단 전 시 말 수 사 유 나 호 미 신 행 계 합 아 애 에 막 대상 고전 요일'.split(' '));
+const EVERYDAY = new Set(
+  '약 단 전 시 말 수 사 유 나 호 미 신 행 계 합 아 애 에 막 대상 고전 요일'.split(' '),
+);
 const SMALL_COUNT = 10;
 const RATIO_OR_TIME = /\s*(?:의?\s*비율|정도|가량|경쟁|승리?(?![가-힣])|분(?![가-힣]))/y;
 const COUNTED_THING = /\s*(?:[년월일명개번권회시분원%]|페이지|쪽|\)\s*[가-힣]+\s*\d+:|\.\s*\d)/y;
@@ -56,9 +58,12 @@ function isReference(text: string, { book, folded, offset }: Name, span: Span): 
 }
 
 function continuesList(text: string, span: Span, previous: Passage): boolean {
-  if (span.from.unit !== 'bare' || span.to) return !previous.wholeChapters || span.from.unit !== 'verse';
+  if (span.from.unit !== 'bare' || span.to)
+    return !previous.wholeChapters || span.from.unit !== 'verse';
   const opensName = /^\s*[A-Z][a-z]+\.? \d/.test(text.slice(span.next, span.next + LONGEST_NAME));
-  return !previous.wholeChapters && !opensName && after(COUNTED_THING, text, span.next) === undefined;
+  return (
+    !previous.wholeChapters && !opensName && after(COUNTED_THING, text, span.next) === undefined
+  );
 }
 
 /** Every valid reference in a document, in order. */

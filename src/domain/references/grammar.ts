@@ -58,7 +58,11 @@ function readSpot(text: string, at: number): { spot: Spot; next: number } | unde
   if (!whole) return undefined;
   const verse = counted ?? colon;
   const single = counter ? 'chapter' : versePrefix || verseSuffix ? 'verse' : 'bare';
-  const spot: Spot = { unit: verse ? 'pair' : single, number: Number(number), verse: Number(verse) };
+  const spot: Spot = {
+    unit: verse ? 'pair' : single,
+    number: Number(number),
+    verse: Number(verse),
+  };
   return { spot, next: SPOT.lastIndex };
 }
 

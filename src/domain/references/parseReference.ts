@@ -7,7 +7,8 @@ import { plainSigns, readSpan, resolveSpan, type Parsed } from './grammar';
 
 const UNREADABLE: Parsed = { problem: { code: 'unreadable' } };
 const LONGEST_REFERENCE = 100;
-const NAME = /^(?:[123]\s*(?=[a-z]{2}))?(?:[^\d\-:]|[123](?=\s*서))+?(?=\s*(?:제\s*)?\d(?!\s*서)|$)/i;
+const NAME =
+  /^(?:[123]\s*(?=[a-z]{2}))?(?:[^\d\-:]|[123](?=\s*서))+?(?=\s*(?:제\s*)?\d(?!\s*서)|$)/i;
 const ACROSS_BOOKS = /^(.+?)-\s*((?:[123]\s*(?=[a-z]{2})|(?!제\s*\d|v+\.?\s*\d))[a-zㄱ-힣].*)$/i;
 
 const clean = (text: string): string => plainSigns(text.normalize('NFC')).trim();
@@ -31,7 +32,9 @@ function parseInOneBook(text: string): Parsed {
   if (books.length > 1) return { problem: { code: 'ambiguousBook', books } };
   const numbers = text.slice(name.length).trim();
   const opensBook = !numbers || (numbers === '1' && chapterCount(book) === 1);
-  return opensBook ? { passage: chapterPassage(verseKey(book, 1, 1)) } : parseNumbers(numbers, book);
+  return opensBook
+    ? { passage: chapterPassage(verseKey(book, 1, 1)) }
+    : parseNumbers(numbers, book);
 }
 
 /** A reference as people type it: 롬 8:28-30, 롬8, 시 23편, 요한1서 4장, John 3:16, ㄹㅁㅅ. */

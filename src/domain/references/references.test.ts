@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { readJsonLines } from '../../../test/shared';
 import { describeReferenceProblem } from '../../ui/messages/referenceProblems';
 import { formatPassage } from '../bible/citation';
-import { chapterPassage, parsePassageId, toPassageId, versePassage, versesOf } from '../bible/passage';
+import {
+  chapterPassage,
+  parsePassageId,
+  toPassageId,
+  versePassage,
+  versesOf,
+} from '../bible/passage';
 import { findReferences } from './findReferences';
 import { parseReference } from './parseReference';
 
@@ -37,19 +43,27 @@ test.each([
 
 test('citations and passage ids read back as the same verses', () => {
   const all = versesOf(parsePassageId('GEN.1-REV.22'));
-  const property = fc.property(fc.nat(all.length - 91), fc.nat(90), fc.boolean(), (at, more, whole) => {
-    const passage = (whole ? chapterPassage : versePassage)(all[at], all[at + more]);
-    expect(parsePassageId(toPassageId(passage))).toEqual(passage);
-    for (const language of ['ko', 'en']) {
-      expect(parseReference(formatPassage(passage, language)).passage).toEqual(passage);
-    }
-  });
+  const property = fc.property(
+    fc.nat(all.length - 91),
+    fc.nat(90),
+    fc.boolean(),
+    (at, more, whole) => {
+      const passage = (whole ? chapterPassage : versePassage)(all[at], all[at + more]);
+      expect(parsePassageId(toPassageId(passage))).toEqual(passage);
+      for (const language of ['ko', 'en']) {
+        expect(parseReference(formatPassage(passage, language)).passage).toEqual(passage);
+      }
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
 test('documents give the labelled references', () => {
   const wrong = readJsonLines('test/fixtures/references.jsonl')
-    .map(sample => ({ ...sample, got: findReferences(sample.text).map(m => toPassageId(m.passage)) }))
+    .map(sample => ({
+      ...sample,
+      got: findReferences(sample.text).map(m => toPassageId(m.passage)),
+    }))
     .filter(({ refs, got }) => refs.join() !== got.join());
   expect(wrong).toEqual([]);
 });

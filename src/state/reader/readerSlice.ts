@@ -10,6 +10,7 @@ import {
   travel,
   visit,
   type Pane,
+  type Place,
   type Side,
 } from '../../domain/panes';
 
@@ -44,18 +45,29 @@ function send(state: ReaderState, side: Side, passage: Passage, translation?: Tr
   if (state.tour?.side === side) state.tour = null;
 }
 
+function rememberPair(state: ReaderState): void {
+  if (!state.b) return;
+  const pair: [Passage, Passage] = [state.a.passage, state.b.passage];
+  const others = state.recentPairs.filter(recent => pairId(recent) !== pairId(pair));
+  state.recentPairs = [pair, ...others].slice(0, RECENT_PAIRS);
+}
+
 type On<Payload = object> = PayloadAction<{ side: Side } & Payload>;
 
 export const readerSlice = createSlice({
   name: 'reader',
   initialState: initialReader,
   reducers: {
-    open(state, { payload }: On<{ passage: Passage; translation?: TranslationId }>) {
+    open(state, { payload }: On<{ passage: Passage } & Partial<Place>>) {
       send(state, payload.side, payload.passage, payload.translation);
-      if (!state.b) return;
-      const pair: [Passage, Passage] = [state.a.passage, state.b.passage];
-      const others = state.recentPairs.filter(recent => pairId(recent) !== pairId(pair));
-      state.recentPairs = [pair, ...others].slice(0, RECENT_PAIRS);
+      const pane = state[payload.side];
+      if (pane && payload.top) pane.top = payload.top;
+      rememberPair(state);
+    },
+    openPair(state, { payload: [a, b] }: PayloadAction<[Passage, Passage]>) {
+      send(state, 'a', a);
+      send(state, 'b', b);
+      rememberPair(state);
     },
     turn(state, { payload: { side, step } }: On<{ step: 1 | -1 }>) {
       const pane = state[side];

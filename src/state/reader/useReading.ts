@@ -1,24 +1,37 @@
-import { chapterPassage, type VerseRange } from '../../domain/bible/passage';
+import { bookPassage, chapterPassage, type VerseRange } from '../../domain/bible/passage';
 import type { TranslationId } from '../../domain/bible/verse';
-import { loadReading, type Reading } from '../../storage/queries/reading';
+import {
+  linkedNotes,
+  loadReading,
+  type LinkedNote,
+  type Reading,
+} from '../../storage/queries/reading';
 import { useQuery, useServices } from '../services';
 
-export type { Reading };
+export type { LinkedNote, Reading };
 
 /** The translation asked for, or the KJV in a build that has no other. */
 export function useAvailable(translation: TranslationId): TranslationId {
   return useServices().bible.translations.includes(translation) ? translation : 'kjv';
 }
 
+export function useLinkedNotes(book: number): readonly LinkedNote[] {
+  const notes = useQuery(['linkedNotes', book], ['reflection'], ({ library }) =>
+    linkedNotes(library, bookPassage(book)),
+  );
+  return notes.data ?? [];
+}
+
 /** The whole chapters that hold a range. While they load, the last ones stay. */
-export function useReading(asked: TranslationId, range: VerseRange): Reading | undefined {
+export function useReading(asked: TranslationId, range: VerseRange | null): Reading | undefined {
   const translation = useAvailable(asked);
-  const chapters = chapterPassage(range.start, range.end);
+  const chapters = range && chapterPassage(range.start, range.end);
   const { data, error } = useQuery(
-    ['reading', translation, chapters.start, chapters.end],
-    ['outline', 'highlight', 'bookmark'],
-    ({ bible, library }) => loadReading(bible, library, translation, chapters),
+    chapters && ['reading', translation, chapters.start, chapters.end],
+    ['outline', 'highlight', 'bookmark', 'phraseMemo', 'reflection'],
+    async ({ bible, library }) =>
+      chapters ? loadReading(bible, library, translation, chapters) : undefined,
   );
   if (error) throw error;
-  return data;
+  return chapters ? data : undefined;
 }

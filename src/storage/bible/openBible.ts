@@ -19,7 +19,11 @@ export async function openBible(database: Database): Promise<Bible> {
     database,
     translations: hasKrv ? TRANSLATIONS : ['kjv'],
     async verses(translation, { start, end }) {
-      const rows = await database.all<Verse>(VERSES[translation], [chapterStart(start), end, start]);
+      const rows = await database.all<Verse>(VERSES[translation], [
+        chapterStart(start),
+        end,
+        start,
+      ]);
       return rows.map(({ title, ...verse }) => (title ? { ...verse, title } : verse));
     },
     async crossReferences({ start, end }, into = { start: 0, end: Number.MAX_SAFE_INTEGER }) {

@@ -70,7 +70,9 @@ export async function loadComparison(
         focus: marked ? { a: a.passage, b: b.passage } : undefined,
       });
   const inPassage = (side: typeof a): Verse[] =>
-    side.verses.filter(({ key, lastKey }) => rangesOverlap(side.passage, { start: key, end: lastKey }));
+    side.verses.filter(({ key, lastKey }) =>
+      rangesOverlap(side.passage, { start: key, end: lastKey }),
+    );
   const oneLanguage = first.translation === second.translation;
   return {
     relation: !oneLanguage ? 'languagesDiffer' : matches.length > 0 ? 'parallel' : 'unrelated',

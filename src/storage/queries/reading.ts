@@ -26,6 +26,15 @@ export interface Reading {
 const ON_VERSES =
   'WHERE id IN (SELECT recordId FROM verse_link WHERE kind = ? AND startKey BETWEEN ? AND ?)';
 
+export function linkedNotes(library: Library, { start, end }: VerseRange): Promise<LinkedNote[]> {
+  return library.database.all<LinkedNote>(
+    `SELECT id, title, startKey AS start, endKey AS end
+       FROM verse_link JOIN reflection ON id = recordId
+       WHERE kind = 'reflection' AND startKey <= ? AND endKey >= ? ORDER BY startKey`,
+    [end, start],
+  );
+}
+
 /** All that a pane shows, in one read, so that nothing arrives after the first paint. */
 export async function loadReading(
   bible: Bible,
@@ -45,12 +54,7 @@ export async function loadReading(
     library.select('highlight', ON_VERSES, ['highlight', start, end]),
     library.select('bookmark', ON_VERSES, ['bookmark', start, end]),
     library.select('phraseMemo', ON_VERSES, ['phraseMemo', start, end]),
-    library.database.all<LinkedNote>(
-      `SELECT id, title, startKey AS start, endKey AS end
-       FROM verse_link JOIN reflection ON id = recordId
-       WHERE kind = 'reflection' AND startKey <= ? AND endKey >= ? ORDER BY startKey`,
-      [end, start],
-    ),
+    linkedNotes(library, range),
   ]);
   return {
     translation,

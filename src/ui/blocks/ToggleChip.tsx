@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { color, layout, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
@@ -27,7 +27,16 @@ export function ToggleChip({ label, on, icon, onPress }: ToggleChipProps): React
   );
 }
 
+export const ChipRow = ({ children }: { children: ReactNode }): ReactElement => (
+  <View>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
+      {children}
+    </ScrollView>
+  </View>
+);
+
 const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingHorizontal: space.m },
   chip: {
     gap: 2,
     paddingHorizontal: space.s,

@@ -18,6 +18,10 @@ export type StackParams = {
   Picker: { side: Side; step: 'book' | 'chapter' };
   OutlineEditor: { scope: OutlineScope; splitAt?: VerseKey };
   BookOutline: { book: number };
+  Reflection: { id: string } | { id?: undefined; passages: Passage[] };
+  Summary: { chapter: VerseKey };
+  Memo: { verse: VerseKey; id?: string };
+  Tag: { id: string };
   Bookmarks: undefined;
   Settings: undefined;
 };

@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, Portal } from 'react-native-paper';
+import { Dialog, Portal } from 'react-native-paper';
+import { Action } from '../blocks/Action';
 import { Label } from '../blocks/Label';
 import { layout } from '../theme/tokens';
 
 interface ConfirmProps {
   question: string;
-  action: string;
-  onConfirm: () => void;
+  /** Without an action, the dialog can only be closed. */
+  action?: string;
+  onConfirm?: () => void;
   onCancel: () => void;
   children?: ReactNode;
 }
@@ -27,10 +29,14 @@ export function Confirm(props: ConfirmProps): ReactElement {
           {props.children}
         </Dialog.Content>
         <Dialog.Actions>
-          <Button onPress={props.onCancel}>{t('common.cancel')}</Button>
-          <Button mode="contained" onPress={props.onConfirm}>
-            {props.action}
-          </Button>
+          <Action onPress={props.onCancel}>
+            {t(props.action ? 'common.cancel' : 'common.close')}
+          </Action>
+          {props.action !== undefined && (
+            <Action mode="contained" onPress={props.onConfirm}>
+              {props.action}
+            </Action>
+          )}
         </Dialog.Actions>
       </Dialog>
     </Portal>

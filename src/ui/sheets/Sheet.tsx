@@ -68,9 +68,9 @@ export function MenuSheet({ items, children, ...sheet }: MenuSheetProps): ReactE
   return (
     <Sheet {...sheet}>
       {children}
-      {items.map(({ onPress, ...item }) => (
+      {items.map(({ onPress, ...item }, index) => (
         <ListRow
-          key={item.title}
+          key={index}
           {...item}
           onPress={() => {
             sheet.onClose();

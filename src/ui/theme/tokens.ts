@@ -10,6 +10,7 @@ export const color = {
   primary: '#1A7774',
   tint: '#E8F8F7',
   band: '#ECECEC',
+  secondColumn: '#F6FBFB',
   rule: '#9C9C9C',
   danger: '#B23C0A',
   difference: '#FDE8DF',

@@ -39,7 +39,7 @@ function levelsOf(lines: readonly OutlineLine[]): number[] {
     return within(line.range, parent.range);
   };
   return lines.map(line => {
-    for (let parent; (parent = open[open.length - 1]) && !isChild(line, parent, open.length - 1); )
+    for (let parent; (parent = open[open.length - 1]) && !isChild(line, parent, open.length - 1);)
       open.pop();
     return Math.min(open.push(line) - 1, MAX_LEVEL);
   });
@@ -72,7 +72,8 @@ export function parseOutline(pasted: string, scope: OutlineScope): PastedOutline
     }
     const line = readLine(text, scope, romanSeen);
     romanSeen ||= line.style === 'Ⅰ';
-    const spansAll = !line.range || (line.range.start === whole.start && line.range.end === whole.end);
+    const spansAll =
+      !line.range || (line.range.start === whole.start && line.range.end === whole.end);
     const isTitle = lines.length === 0 && /^#?$/.test(line.style) && spansAll;
     const keeps = isTitle && line.range && !/[장편]|\d:/.test(text);
     if (isTitle && !keeps) skipped.push({ ...place, problem: line.problem ?? { code: 'noRange' } });
@@ -85,7 +86,8 @@ export function parseOutline(pasted: string, scope: OutlineScope): PastedOutline
     const full = points.length === MAX_OUTLINE_ITEMS ? ({ code: 'tooMany' } as const) : undefined;
     const problem = read.problem ?? (range && headingProblem(heading)) ?? full;
     if (problem || !range) skipped.push({ line, text, problem: problem ?? { code: 'noRange' } });
-    else points.push({ id: at, heading, start: range.start, end: range.end, level: levels[at] ?? 0 });
+    else
+      points.push({ id: at, heading, start: range.start, end: range.end, level: levels[at] ?? 0 });
   }
   return { points: settle(points), skipped: skipped.sort((a, b) => a.line - b.line) };
 }

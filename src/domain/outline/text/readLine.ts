@@ -42,7 +42,10 @@ function cuts(line: string): Cut[] {
   const breaks = [...line.matchAll(/[\s,:|]+|(?<=[가-힣])(?=\d)/g)].map(match => match.index);
   const tails = breaks.map((at): Cut => [0, at, line.slice(at).replace(/^[\s,:|]+/, '')]);
   const heads = breaks.map((at): Cut => [at, line.length, line.slice(0, at)]).reverse();
-  const loose = [...tails, ...heads.filter(([, , range]) => /^(?:v+\.?\s*)?\d|\d[:장]/.test(range))];
+  const loose = [
+    ...tails,
+    ...heads.filter(([, , range]) => /^(?:v+\.?\s*)?\d|\d[:장]/.test(range)),
+  ];
   const isBare = ([, , range]: Cut): boolean => /^\d+$/.test(range);
   return [
     ...(last ? [[0, last.index, last[1]] as Cut] : []),
@@ -59,7 +62,10 @@ const unwrap = (heading: string): string =>
     .replace(/^"(.*)"$/, (_, quoted: string) => quoted.replace(/""/g, '"'));
 
 export function readLine(raw: string, scope: OutlineScope, romanSeen: boolean): OutlineLine {
-  const body = raw.trim().replace(/^\|\s*|\s*\|$/g, '').replace(/^\*\*(.*)\*\*$/, '$1');
+  const body = raw
+    .trim()
+    .replace(/^\|\s*|\s*\|$/g, '')
+    .replace(/^\*\*(.*)\*\*$/, '$1');
   const indent = (/^\s*/.exec(raw)?.[0] ?? '').replace(/[\t\u3000]/g, '    ').length;
   // Folding turns every dash into a hyphen and keeps the length, so offsets hold for `body`.
   const marker = (MARKER.exec(plainSigns(body)) ?? /^\d+\t(?=.*\t)/.exec(body))?.[0] ?? '';

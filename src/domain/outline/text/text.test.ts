@@ -15,13 +15,16 @@ const scopeOf = id => {
 };
 const levels = text => parseOutline(text, scopeOf('ROM.8')).points.map(point => point.level);
 
-test.each(readJsonLines('test/fixtures/outlines.jsonl'))('pastes $form', ({ scope, text, items }) => {
-  const windows = `\ufeff${text.replace(/\r?\n/g, '\r\n')}\r\n`;
-  const mac = text.replace(/\r?\n/g, '\r').normalize('NFD');
-  for (const saved of [text, windows, mac]) {
-    expect(toItems(parseOutline(saved, scopeOf(scope)).points)).toMatchObject(items);
-  }
-});
+test.each(readJsonLines('test/fixtures/outlines.jsonl'))(
+  'pastes $form',
+  ({ scope, text, items }) => {
+    const windows = `\ufeff${text.replace(/\r?\n/g, '\r\n')}\r\n`;
+    const mac = text.replace(/\r?\n/g, '\r').normalize('NFD');
+    for (const saved of [text, windows, mac]) {
+      expect(toItems(parseOutline(saved, scopeOf(scope)).points)).toMatchObject(items);
+    }
+  },
+);
 
 test('levels come from indentation, numbering or ranges', () => {
   expect(levels('- 가 (1-9)\n  - 나 (1-2)\n- 다 (10)')).toEqual([0, 1, 0]);
@@ -31,7 +34,10 @@ test('levels come from indentation, numbering or ranges', () => {
 });
 
 test('every line that gives no point is reported with its reason', () => {
-  const { skipped } = parseOutline('설교\n1. 가 (1-4)\n2. 나 (5-40)\n3. 다 (9-7)\n4. 라', scopeOf('ROM.8'));
+  const { skipped } = parseOutline(
+    '설교\n1. 가 (1-4)\n2. 나 (5-40)\n3. 다 (9-7)\n4. 라',
+    scopeOf('ROM.8'),
+  );
   expect(skipped.map(({ line, problem }) => `${line} ${problem.code}`)).toEqual([
     '1 noRange',
     '3 noVerse',
@@ -41,20 +47,40 @@ test('every line that gives no point is reported with its reason', () => {
 });
 
 test('copy then paste is the identity', () => {
-  const word = fc.constantFrom('은혜', '1.', '(3절)', '롬 8:1', '-', '"믿음"', '12', 'A.', '[1]', '|');
+  const word = fc.constantFrom(
+    '은혜',
+    '1.',
+    '(3절)',
+    '롬 8:1',
+    '-',
+    '"믿음"',
+    '12',
+    'A.',
+    '[1]',
+    '|',
+  );
   const heading = fc.array(word, { minLength: 1, maxLength: 4 }).map(words => words.join(' '));
-  const rows = fc.array(fc.tuple(heading, fc.nat(), fc.nat(), fc.nat(5)), { minLength: 1, maxLength: 40, size: 'max' });
-  const scopes = fc.constantFrom('ROM.9', 'ISA', 'JUD', 'PSA.92').map(scopeOf);
-  const property = fc.property(rows, scopes, fc.constantFrom('ko', 'en'), (made, scope, language) => {
-    const verses = versesOf(scopePassage(scope));
-    const points = settle(
-      made.map(([heading, a, b, level], id) => {
-        const [start, end] = [a, b].map(n => verses[n % verses.length]).sort((x, y) => x - y);
-        return { id, heading, start, end, level };
-      }),
-    );
-    const pasted = parseOutline(formatOutline(points, scope, language), scope);
-    expect(toItems(pasted.points)).toEqual(toItems(points));
+  const rows = fc.array(fc.tuple(heading, fc.nat(), fc.nat(), fc.nat(5)), {
+    minLength: 1,
+    maxLength: 40,
+    size: 'max',
   });
+  const scopes = fc.constantFrom('ROM.9', 'ISA', 'JUD', 'PSA.92').map(scopeOf);
+  const property = fc.property(
+    rows,
+    scopes,
+    fc.constantFrom('ko', 'en'),
+    (made, scope, language) => {
+      const verses = versesOf(scopePassage(scope));
+      const points = settle(
+        made.map(([heading, a, b, level], id) => {
+          const [start, end] = [a, b].map(n => verses[n % verses.length]).sort((x, y) => x - y);
+          return { id, heading, start, end, level };
+        }),
+      );
+      const pasted = parseOutline(formatOutline(points, scope, language), scope);
+      expect(toItems(pasted.points)).toEqual(toItems(points));
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -1,0 +1,60 @@
+import { chapterPassage, type Passage } from '../../domain/bible/passage';
+import type { TranslationId } from '../../domain/bible/verse';
+import type { VerseKey } from '../../domain/bible/verseKey';
+import type { Comparison } from '../../domain/compare/comparison';
+import { rankParallels } from '../../domain/compare/suggestions';
+import { chapterBeside, type Place } from '../../domain/panes';
+import { loadComparison } from '../../storage/queries/comparison';
+import { useQuery, useServices, type Services } from '../services';
+import { useAppSelector, useAppStore } from '../store';
+import { reader } from './readerSlice';
+
+/** How the two panes relate; nothing while that is unwanted or not yet known for this pair. */
+export function useComparison(wanted: boolean): Comparison | undefined {
+  const { translations } = useServices().bible;
+  const pair = useAppSelector(({ reader: { a, b } }) =>
+    b && wanted ? JSON.stringify([a, b].map(pane => [pane.passage, pane.translation])) : '',
+  );
+  const { data } = useQuery(pair ? ['comparison', pair] : null, [], async ({ bible }) => {
+    const [a, b] = (JSON.parse(pair) as [Passage, TranslationId][]).map(([passage, asked]) => ({
+      passage,
+      translation: translations.includes(asked) ? asked : ('kjv' as const),
+    }));
+    return { pair, comparison: a && b && (await loadComparison(bible, a, b)) };
+  });
+  return data?.pair === pair ? data.comparison : undefined;
+}
+
+export interface Suggestion {
+  passage: Passage;
+  translation: TranslationId;
+  /** The part of this pane's chapter that it runs parallel to, and its first words. */
+  parallel?: { here: Passage; preview: string };
+}
+
+/** What to read beside a place, best first. */
+export async function suggestionsFor({ bible }: Services, place: Place): Promise<Suggestion[]> {
+  const { passage, translation, top } = place;
+  const links = rankParallels(await bible.parallels(chapterPassage(top)), top);
+  const parallels = await Promise.all(
+    links.map(async ({ here, there }) => {
+      const [first] = await bible.verses(translation, { start: there.start, end: there.start });
+      return { passage: there, translation, parallel: { here, preview: first?.text ?? '' } };
+    }),
+  );
+  const others = bible.translations.filter(other => other !== translation);
+  return [...parallels, ...others.map(other => ({ passage, translation: other }))];
+}
+
+/** Opens the second pane on the best suggestion for the first. */
+export function useStartComparing(): () => Promise<void> {
+  const services = useServices();
+  const store = useAppStore();
+  return async () => {
+    const { a } = store.getState().reader;
+    const [best] = await suggestionsFor(services, a);
+    const passage = best?.passage ?? chapterBeside(a.passage, 1) ?? a.passage;
+    const top: VerseKey | undefined = best && !best.parallel ? a.top : undefined;
+    store.dispatch(reader.open({ side: 'b', passage, translation: best?.translation, top }));
+  };
+}

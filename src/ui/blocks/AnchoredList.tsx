@@ -1,0 +1,115 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { layout } from '../theme/tokens';
+
+/** A row, and how much of it has scrolled out of view. */
+export interface Anchor {
+  index: number;
+  fraction: number;
+}
+
+export interface AnchoredListHandle {
+  moveTo(anchor: Anchor): void;
+  moveBy(distance: number): void;
+}
+
+interface AnchoredListProps<Row> {
+  rows: readonly Row[];
+  renderItem: ListRenderItem<Row>;
+  /** Where to go, at first and whenever `visit` changes. */
+  destination: () => Anchor;
+  visit: string;
+  /** `distance` is how far the user scrolled, and absent when the list was moved for them. */
+  onMove: (anchor: Anchor, distance?: number) => void;
+  ref?: Ref<AnchoredListHandle>;
+}
+
+/** Room under the last row, short of a screenful, so that any row can stand at the top. */
+const LAST_ROW_HEIGHT = 32;
+const NO_NATIVE_ANCHORING = { disabled: true };
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
+
+/** A list that holds its place by row, not by pixel, so that no change of layout moves it. */
+export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
+  const { rows, renderItem, destination, visit, onMove, ref } = props;
+  const list = useRef<FlashListRef<Row>>(null);
+  const place = useRef({ anchor: { index: 0, fraction: 0 }, visit: '', offset: 0 }).current;
+  const [height, setHeight] = useState(0);
+
+  function hold(): void {
+    const row = list.current?.getLayout(place.anchor.index);
+    const offset = row ? row.y + row.height * place.anchor.fraction : place.offset;
+    if (Math.abs(offset - place.offset) < 1) return;
+    place.offset = offset;
+    list.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  function anchorAt(offset: number): Anchor {
+    for (let index = rows.length - 1; index >= 0; index--) {
+      const row = list.current?.getLayout(index);
+      if (!row || row.y > offset + 1) continue;
+      return { index, fraction: Math.min(0.99, Math.max(0, (offset - row.y) / (row.height || 1))) };
+    }
+    return { index: 0, fraction: 0 };
+  }
+
+  function moveTo(anchor: Anchor): void {
+    place.anchor = anchor;
+    hold();
+    onMove(anchor);
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y;
+    const distance = offset - place.offset;
+    if (Math.abs(distance) < 1) return;
+    place.offset = offset;
+    // A list that is being resized or hidden scrolls without the user.
+    if (Math.abs(nativeEvent.layoutMeasurement.height - height) > 1) return;
+    place.anchor = anchorAt(offset);
+    onMove(place.anchor, distance);
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveTo,
+    moveBy: distance => moveTo(anchorAt(place.offset + distance)),
+  }));
+  useLayoutEffect(() => {
+    if (place.visit === visit) return;
+    place.visit = visit;
+    moveTo(destination());
+  });
+
+  return (
+    <View
+      style={layout.fill}
+      onLayout={({ nativeEvent }) => {
+        // Whatever hid or resized the list may have moved it too.
+        if (place.offset > 0) place.offset = -1;
+        setHeight(nativeEvent.layout.height);
+      }}
+    >
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderItem}
+        drawDistance={200}
+        overrideProps={FIRST_BATCH}
+        maintainVisibleContentPosition={NO_NATIVE_ANCHORING}
+        ListFooterComponent={<View style={{ height: height ? height - LAST_ROW_HEIGHT : 2000 }} />}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        onCommitLayoutEffect={hold}
+      />
+    </View>
+  );
+}

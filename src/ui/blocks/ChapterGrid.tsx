@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatPassage } from '../../domain/bible/citation';
+import { chapterPassage } from '../../domain/bible/passage';
+import { chapterOf, type VerseKey } from '../../domain/bible/verseKey';
+import { useLanguage } from '../messages/i18n';
+import { layout, space } from '../theme/tokens';
+import { Choice } from './Choice';
+
+interface ChapterGridProps {
+  /** The first verse of each chapter. */
+  chapters: readonly VerseKey[];
+  outlined: { has(chapter: number): boolean } | undefined;
+  current?: VerseKey;
+  onPress: (chapter: VerseKey) => void;
+}
+
+export function ChapterGrid({
+  chapters,
+  outlined,
+  current,
+  onPress,
+}: ChapterGridProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View style={[layout.wrap, { paddingHorizontal: space.l, paddingVertical: space.s }]}>
+      {chapters.map(key => {
+        const name = formatPassage(chapterPassage(key), language);
+        const filled = outlined?.has(chapterOf(key));
+        return (
+          <Choice
+            key={key}
+            text={chapterOf(key)}
+            aria-label={filled ? `${name}, ${t('outlines.outlined')}` : name}
+            filled={filled}
+            current={key === current}
+            onPress={() => onPress(key)}
+          />
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import i18next from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cleanText, countCharacters } from '../../domain/text';
+import { color, layout, space } from '../theme/tokens';
+import { Problem } from './Action';
+import { Label } from './Label';
+import { TextField } from './TextField';
+
+export function lengthProblem(text: string, limit: number): string | undefined {
+  const length = countCharacters(cleanText(text));
+  return length > limit ? i18next.t('common.tooLong', { limit, length }) : undefined;
+}
+
+interface FormFieldProps {
+  label: string;
+  text: string;
+  onChange: (text: string) => void;
+  limit?: number;
+  problem?: string | false;
+  multiline?: boolean;
+}
+
+/** A labelled field. A limit is counted and reported, but never cuts what is typed. */
+export function FormField({
+  label,
+  text,
+  onChange,
+  limit,
+  problem,
+  multiline,
+}: FormFieldProps): ReactElement {
+  return (
+    <View style={{ gap: space.xs }}>
+      <View style={layout.row}>
+        <Label size="small" tone="quiet" style={layout.fill}>
+          {label}
+        </Label>
+        {limit !== undefined && (
+          <Label
+            size="caption"
+            tone="quiet"
+          >{`${countCharacters(cleanText(text))} / ${limit}`}</Label>
+        )}
+      </View>
+      <TextField
+        label={label}
+        defaultValue={text}
+        multiline={multiline}
+        style={[styles.box, multiline && styles.tall]}
+        onChangeText={onChange}
+      />
+      <Problem text={(limit ? lengthProblem(text, limit) : undefined) ?? problem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { borderWidth: 1, borderColor: color.rule, borderRadius: 6, padding: space.s },
+  tall: { minHeight: 200, textAlignVertical: 'top' },
+});

@@ -1,0 +1,61 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Passage } from '../../domain/bible/passage';
+import type { Parsed } from '../../domain/references/grammar';
+import { parseReference } from '../../domain/references/parseReference';
+import { useLanguage } from '../messages/i18n';
+import { describeReferenceProblem } from '../messages/referenceProblems';
+import { layout, space } from '../theme/tokens';
+import { Action, Problem } from './Action';
+import { TextField } from './TextField';
+
+interface ReferenceFieldProps {
+  action: string;
+  /** May refuse the passage by returning the reason. */
+  onPassage: (passage: Passage) => string | undefined;
+  onType?: (text: string) => void;
+  parse?: (text: string) => Parsed;
+  label?: string;
+  defaultValue?: string;
+}
+
+export function ReferenceField(props: ReferenceFieldProps): ReactElement {
+  const { parse = parseReference, defaultValue = '' } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const typed = useRef(defaultValue);
+  const [problem, setProblem] = useState<string>();
+  function submit(): void {
+    const parsed = parse(typed.current);
+    setProblem(
+      parsed.passage
+        ? props.onPassage(parsed.passage)
+        : describeReferenceProblem(parsed.problem, language),
+    );
+  }
+  return (
+    <View>
+      <View style={[layout.row, { gap: space.xs }]}>
+        <TextField
+          pill
+          label={props.label ?? t('reader.reference')}
+          placeholder={props.label ?? t('reader.referenceExamples')}
+          defaultValue={defaultValue}
+          returnKeyType="go"
+          style={layout.fill}
+          onSubmitEditing={submit}
+          onChangeText={text => {
+            typed.current = text;
+            setProblem(undefined);
+            props.onType?.(text);
+          }}
+        />
+        <Action compact onPress={submit}>
+          {props.action}
+        </Action>
+      </View>
+      <Problem text={problem} />
+    </View>
+  );
+}

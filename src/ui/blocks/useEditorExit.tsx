@@ -1,0 +1,62 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { guardUnload } from '../../platform/unload';
+import { dropDraft, useKeepDraft } from '../../state/useDraft';
+import { useRoutes } from '../routes/params';
+import { Confirm } from '../sheets/Confirm';
+import { attempt } from './toasts';
+
+interface EditorExit {
+  /** Closes the editor once the write has committed. A refused write leaves it as it is. */
+  finish: (write: () => Promise<unknown>) => void;
+  /** Asks first, then writes. */
+  remove: (write: () => Promise<unknown>) => void;
+  dialog: ReactElement | null;
+}
+
+/** Keeps an editor's draft, and asks before any way out that would lose it. */
+export function useEditorExit<Value>(draftName: string, value: Value, saved: Value): EditorExit {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const unsaved = useKeepDraft(draftName, value, saved);
+  const [question, setQuestion] = useState<{ kind: 'discard' | 'delete'; confirm: () => void }>();
+  const stage = useRef<'editing' | 'writing' | 'done'>('editing');
+
+  function leave(action?: NavigationAction): void {
+    stage.current = 'done';
+    dropDraft(draftName);
+    if (action) routes.dispatch(action);
+    else routes.goBack();
+  }
+  usePreventRemove(unsaved, ({ data }) => {
+    if (stage.current === 'done') routes.dispatch(data.action);
+    else setQuestion({ kind: 'discard', confirm: () => leave(data.action) });
+  });
+  useEffect(() => (unsaved ? guardUnload() : undefined), [unsaved]);
+
+  function finish(write: () => Promise<unknown>): void {
+    if (stage.current !== 'editing') return;
+    stage.current = 'writing';
+    void attempt(write(), t('common.saved')).then(committed => {
+      if (committed) leave();
+      else stage.current = 'editing';
+    });
+  }
+  const dialog = question ? (
+    <Confirm
+      question={t(`common.${question.kind}Question`)}
+      action={t(`common.${question.kind}`)}
+      onCancel={() => setQuestion(undefined)}
+      onConfirm={() => {
+        setQuestion(undefined);
+        question.confirm();
+      }}
+    />
+  ) : null;
+  return {
+    finish,
+    remove: write => setQuestion({ kind: 'delete', confirm: () => finish(write) }),
+    dialog,
+  };
+}

@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  StackActions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import i18next from 'i18next';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseReadingLink } from '../../domain/readingLink';
+import { onLink } from '../../platform/links';
+import { preferences } from '../../platform/preferences';
+import { reader } from '../../state/reader/readerSlice';
+import { hasLostPlace } from '../../state/reader/savedReader';
+import { useAppDispatch } from '../../state/store';
+import { TabBar } from '../bars/TabBar';
+import { notify } from '../blocks/toasts';
+import { BibleScreen } from '../screens/bible/BibleScreen';
+import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
+import { BookOutlineScreen } from '../screens/bookOutline/BookOutlineScreen';
+import { MaterialsScreen } from '../screens/materials/MaterialsScreen';
+import { NotesScreen } from '../screens/notes/NotesScreen';
+import { OutlineEditorScreen } from '../screens/outlineEditor/OutlineEditorScreen';
+import { PickerScreen } from '../screens/picker/PickerScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TagScreen, TagsScreen } from '../screens/tags/TagsScreen';
+import { MemoScreen } from '../screens/writing/MemoScreen';
+import { ReflectionScreen } from '../screens/writing/ReflectionScreen';
+import { SummaryScreen } from '../screens/writing/SummaryScreen';
+import type { StackParams, TabParams } from './params';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+const container = createNavigationContainerRef<StackParams>();
+const OWN_HEADERS = { headerShown: false };
+const lostPlace = hasLostPlace(preferences.read('reader'));
+
+const Tabs = (): ReactElement => (
+  <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={props => <TabBar {...props} />}>
+    <Tab.Screen name="Bible" component={BibleScreen} />
+    <Tab.Screen name="Notes" component={NotesScreen} />
+    <Tab.Screen name="Materials" component={MaterialsScreen} />
+    <Tab.Screen name="Search" component={SearchScreen} />
+    <Tab.Screen name="Tags" component={TagsScreen} />
+  </Tab.Navigator>
+);
+
+function useLinks(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (lostPlace) notify(i18next.t('reader.lostPlace'));
+    return onLink(path => {
+      const passages = parseReadingLink(path);
+      if (!passages) return notify(i18next.t('reader.badLink', { path }));
+      if (passages.length === 2) dispatch(reader.openPair(passages));
+      else dispatch(reader.open({ side: 'a', passage: passages[0] }));
+      if (container.isReady()) container.dispatch(StackActions.popTo('Tabs', { screen: 'Bible' }));
+    });
+  }, [dispatch]);
+}
+
+export function Routes(): ReactElement {
+  const { t } = useTranslation();
+  useLinks();
+  return (
+    <NavigationContainer ref={container} documentTitle={{ formatter: () => t('common.appName') }}>
+      <Stack.Navigator screenOptions={OWN_HEADERS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Picker" component={PickerScreen} />
+        <Stack.Screen name="OutlineEditor" component={OutlineEditorScreen} />
+        <Stack.Screen name="BookOutline" component={BookOutlineScreen} />
+        <Stack.Screen name="Reflection" component={ReflectionScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Memo" component={MemoScreen} />
+        <Stack.Screen name="Tag" component={TagScreen} />
+        <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

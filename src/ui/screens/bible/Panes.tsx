@@ -1,0 +1,76 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { partnerPoint, type ReadingPoint } from '../../../domain/compare/comparison';
+import type { PairedRow } from '../../../domain/compare/rows';
+import { otherSide, type Side } from '../../../domain/panes';
+import { reader } from '../../../state/reader/readerSlice';
+import { useAppDispatch, useAppSelector } from '../../../state/store';
+import { layout } from '../../theme/tokens';
+import { Divider } from './compare/Divider';
+import { PaneHeader } from './compare/PaneHeader';
+import { TurnButton } from './pane/TurnButton';
+import type { PaneContent } from './pane/usePaneContent';
+import { VerseList, type VerseListHandle } from './pane/VerseList';
+import { ReaderHeader } from './ReaderHeader';
+
+interface PanesProps {
+  panes: Record<Side, PaneContent>;
+  comparing: boolean;
+  stacked: boolean;
+  /** The rows that scrolling follows, when it is linked. */
+  linkedRows: readonly PairedRow[] | undefined;
+  renderBar: (grip?: ReactNode) => ReactNode;
+}
+
+/** One reader, or two with a divider. The first stays mounted throughout, and so stays still. */
+export function Panes({
+  panes,
+  comparing,
+  stacked,
+  linkedRows,
+  renderBar,
+}: PanesProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const split = useAppSelector(state => state.reader.split);
+  const [size, setSize] = useState({ width: 1, height: 1 });
+  const lists = { a: useRef<VerseListHandle>(null), b: useRef<VerseListHandle>(null) };
+  const touched = useRef<Side>('a');
+
+  function lead(side: Side, point: ReadingPoint, distance: number): void {
+    if (!linkedRows || touched.current !== side) return;
+    lists[otherSide(side)].current?.follow(partnerPoint(linkedRows, side, point), distance);
+  }
+  function pane(side: Side, share: number): ReactElement {
+    const touch = (): void => void (touched.current = side);
+    const activate = (): void => void (touch(), dispatch(reader.activate({ side })));
+    return (
+      <View
+        testID={`pane-${side}`}
+        style={{ flex: share, minWidth: 0, minHeight: 0 }}
+        onPointerMove={touch}
+        onPointerDown={activate}
+        onTouchStart={activate}
+        onFocus={activate}
+      >
+        {comparing ? <PaneHeader side={side} /> : <ReaderHeader />}
+        <VerseList ref={lists[side]} side={side} content={panes[side]} onScrolled={lead} />
+        {!comparing && <TurnButton floating side={side} step={-1} />}
+        {!comparing && <TurnButton floating side={side} step={1} />}
+      </View>
+    );
+  }
+  const grip = <Divider stacked={stacked} extent={stacked ? size.height : size.width} />;
+  return (
+    <>
+      {comparing && !stacked && renderBar()}
+      <View
+        style={[layout.fill, !stacked && { flexDirection: 'row' }]}
+        onLayout={event => setSize(event.nativeEvent.layout)}
+      >
+        {pane('a', comparing ? split : 1)}
+        {comparing && (stacked ? renderBar(grip) : grip)}
+        {comparing && pane('b', 1 - split)}
+      </View>
+    </>
+  );
+}

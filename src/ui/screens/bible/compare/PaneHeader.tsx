@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatPassage } from '../../../../domain/bible/citation';
+import type { Side } from '../../../../domain/panes';
+import { reader } from '../../../../state/reader/readerSlice';
+import { useAppDispatch, useAppSelector } from '../../../../state/store';
+import { IconButton } from '../../../blocks/Icon';
+import { Label } from '../../../blocks/Label';
+import { useLanguage } from '../../../messages/i18n';
+import { color, layout } from '../../../theme/tokens';
+import { PaneMenuButton } from '../pane/PaneMenuButton';
+import { PickerButton } from '../pane/PickerButton';
+import { TranslationChip } from '../pane/TranslationChip';
+import { TurnButton } from '../pane/TurnButton';
+
+/** From this width on, each of two headers has room for all its buttons. */
+const ROOMY = 1000;
+
+/** One slim header a pane, while comparing. */
+export function PaneHeader({ side }: { side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const [dispatch, language] = [useAppDispatch(), useLanguage()];
+  const roomy = useWindowDimensions().width >= ROOMY;
+  const passage = useAppSelector(state => (state.reader[side] ?? state.reader.a).passage);
+  const active = useAppSelector(state => state.reader.active === side);
+  const canGoBack = useAppSelector(state => Boolean(state.reader[side]?.back.length));
+  const tour = useAppSelector(({ reader: { tour } }) => (tour?.side === side ? tour : null));
+  const tourStep = (step: 1 | -1): ReactElement | null =>
+    tour && (
+      <IconButton
+        icon={step === 1 ? 'chevron-right' : 'chevron-left'}
+        label={t(step === 1 ? 'compare.nextReference' : 'compare.previousReference')}
+        disabled={!tour.stops[tour.index + step]}
+        onPress={() => dispatch(reader.tour({ ...tour, index: tour.index + step }))}
+      />
+    );
+  return (
+    <View
+      testID={`header-${side}`}
+      aria-current={active}
+      style={[styles.header, active && styles.active]}
+    >
+      <PickerButton slim side={side} step="book" text={formatPassage(passage, language)} />
+      <View style={layout.fill} />
+      {tourStep(-1)}
+      {tour && <Label size="small">{`${tour.index + 1} / ${tour.stops.length}`}</Label>}
+      {tourStep(1)}
+      {!tour && roomy && <TurnButton side={side} step={-1} />}
+      {!tour && roomy && <TurnButton side={side} step={1} />}
+      {(!tour || roomy) && <TranslationChip side={side} />}
+      {!tour && canGoBack && (
+        <IconButton
+          icon="arrow-u-left-top"
+          label={t('reader.back')}
+          onPress={() => dispatch(reader.travel({ side, way: 'back' }))}
+        />
+      )}
+      {(!tour || roomy) && <PaneMenuButton side={side} />}
+      <IconButton
+        icon="close"
+        label={t('compare.close')}
+        onPress={() => dispatch(reader.close({ side }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...layout.row, ...layout.divided, height: 44 },
+  active: { borderBottomWidth: 3, borderBottomColor: color.primary },
+});

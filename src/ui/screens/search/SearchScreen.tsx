@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import xor from 'lodash/xor';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPassage } from '../../../domain/bible/citation';
+import { parseReference } from '../../../domain/references/parseReference';
+import { QueryTooLongError } from '../../../domain/search/query';
+import {
+  FIRST_PAGES,
+  PAGE_SIZE,
+  SEARCH_KINDS,
+  type Hit,
+  type ResultGroup,
+  type SearchKind,
+} from '../../../domain/search/results';
+import { useSearch } from '../../../state/useSearch';
+import { Screen } from '../../bars/Screen';
+import { Action } from '../../blocks/Action';
+import { Band, EmptyState, ListRow } from '../../blocks/lists';
+import { TextField } from '../../blocks/TextField';
+import { ChipRow, ToggleChip } from '../../blocks/ToggleChip';
+import { useLanguage } from '../../messages/i18n';
+import { useOpenPassage } from '../../routes/params';
+import { space } from '../../theme/tokens';
+import { HitRow } from './HitRow';
+
+type Row = { type: 'hit'; hit: Hit } | { type: 'heading' | 'more'; group: ResultGroup };
+
+const rowsOf = (group: ResultGroup): Row[] => [
+  { type: 'heading', group },
+  ...group.hits.map(hit => ({ type: 'hit' as const, hit })),
+  ...(group.count > group.hits.length ? [{ type: 'more' as const, group }] : []),
+];
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [language, openPassage] = [useLanguage(), useOpenPassage()];
+  const [meaning, setMeaning] = useState(false);
+  const [kinds, setKinds] = useState<SearchKind[]>([]);
+  const [limits, setLimits] = useState(FIRST_PAGES);
+  const { query, type, groups = [], error } = useSearch({ meaning, limits });
+  const shown = groups.filter(
+    ({ kind, count }) => count > 0 && (kinds.length === 0 || kinds.includes(kind)),
+  );
+  const { passage } = /\d/.test(query) ? parseReference(query) : {};
+  const failure = error instanceof QueryTooLongError ? t('library.queryTooLong') : error?.message;
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    if (row.type === 'hit') return <HitRow hit={row.hit} />;
+    const { kind, count, hits } = row.group;
+    if (row.type === 'heading') return <Band>{`${t(`library.kind_${kind}`)} ${count}`}</Band>;
+    return (
+      <Action onPress={() => setLimits({ ...limits, [kind]: hits.length + PAGE_SIZE })}>
+        {t('library.showMore')}
+      </Action>
+    );
+  }
+  return (
+    <Screen tab title={t('common.Search')}>
+      <TextField
+        pill
+        label={t('library.search')}
+        placeholder={t('library.search')}
+        returnKeyType="search"
+        style={{ margin: space.m, marginBottom: 0 }}
+        onChangeText={text => (setLimits(FIRST_PAGES), type(text))}
+      />
+      <ChipRow>
+        <ToggleChip
+          icon="lightbulb-outline"
+          label={t('library.meaning')}
+          on={meaning}
+          onPress={() => setMeaning(!meaning)}
+        />
+        {SEARCH_KINDS.map(kind => (
+          <ToggleChip
+            key={kind}
+            label={t(`library.kind_${kind}`)}
+            on={kinds.includes(kind)}
+            onPress={() => setKinds(xor(kinds, [kind]))}
+          />
+        ))}
+      </ChipRow>
+      {passage && (
+        <ListRow
+          icon="book-open-outline"
+          title={formatPassage(passage, language)}
+          onPress={() => openPassage(passage)}
+        />
+      )}
+      {failure || (shown.length === 0 && !passage) ? (
+        <EmptyState
+          text={failure ?? t(query.trim() ? 'library.noResults' : 'library.searchHint')}
+        />
+      ) : (
+        <FlashList
+          key={`${query} ${meaning} ${kinds.join()}`}
+          data={shown.flatMap(rowsOf)}
+          getItemType={row => row.type}
+          keyboardShouldPersistTaps="handled"
+          renderItem={renderRow}
+        />
+      )}
+    </Screen>
+  );
+}
