@@ -1,12 +1,3 @@
-/** Packages that ship only as ES modules. */
-const esmPackages = [
-  '@noble',
-  'uuid',
-  'htmlparser2',
-  'entities',
-  'dom(handler|utils|elementtype|-serializer)',
-];
-
 module.exports = {
   testEnvironment: 'node',
   roots: ['src', 'data', 'tools', 'test'],
@@ -24,5 +15,6 @@ module.exports = {
       },
     ],
   },
-  transformIgnorePatterns: [`node_modules/(?!(.*/node_modules/)?(${esmPackages.join('|')})/)`],
+  // uuid ships only as ES modules.
+  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
 };

@@ -8,3 +8,6 @@ export function onKey(handle: (key: string) => void): () => void {
   addEventListener('keydown', listener, true);
   return () => removeEventListener('keydown', listener, true);
 }
+
+export const onDismiss = (dismiss: () => void): (() => void) =>
+  onKey(key => key === 'Escape' && dismiss());

@@ -26,7 +26,8 @@ const FOCUS_BONUS = 0.1;
 const NEIGHBOUR_SHARE = 0.3;
 const LEAST_LIKENESS = 0.015;
 const LEAST_SCORE = 0.125;
-/** A verse joins a partner that prefers another only on this much likeness of its own. */
+/** A verse joins a partner that prefers another only with this share of the other's likeness. */
+const LEAST_SHARE_OF_RIVAL = 0.3;
 const LEAST_SECOND_LIKENESS = 0.05;
 
 /** Shared rare syllable pairs, measured so that a verse can also match part of a longer one. */
@@ -91,7 +92,12 @@ export function alignVerses(
     }
   }
   const holds = (match: Match): boolean =>
-    bestOfA.get(match.a) === bestOfB.get(match.b) || at(match.a, match.b) >= LEAST_SECOND_LIKENESS;
+    [bestOfA.get(match.a), bestOfB.get(match.b)].every(
+      (rival = match) =>
+        rival === match ||
+        at(match.a, match.b) >=
+          Math.max(LEAST_SECOND_LIKENESS, LEAST_SHARE_OF_RIVAL * at(rival.a, rival.b)),
+    );
   return [...new Set([...bestOfA.values(), ...bestOfB.values()])]
     .filter(holds)
     .sort((x, y) => y.score - x.score);

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onKey } from '../../platform/keys';
+import { onDismiss } from '../../platform/keys';
 import { IconButton, type IconName } from '../blocks/Icon';
 import { Label } from '../blocks/Label';
 import { ListRow } from '../blocks/lists';
@@ -21,11 +21,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  useEffect(() => onKey(key => key === 'Escape' && onClose()), [onClose]);
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
-    return () => back.remove();
-  }, [onClose]);
+  useEffect(() => onDismiss(onClose), [onClose]);
   return (
     <Portal>
       <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />

@@ -80,7 +80,7 @@ export const PointEditor = memo(function PointEditor(props: PointEditorProps): R
           returnKeyType="next"
           submitBehavior="submit"
           blurOnSubmit={false}
-          style={layout.fill}
+          style={{ flex: 1, paddingHorizontal: space.xs }}
           onFocus={() => handlers.select(id)}
           onSubmitEditing={handlers.next}
           onChangeText={text => {

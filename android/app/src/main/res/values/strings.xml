@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BibleStudyNotes</string>
+    <string name="app_name">Bible Study Notes</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">성경 연구 노트</string>
+</resources>
