@@ -27,7 +27,7 @@ const NEIGHBOUR_SHARE = 0.3;
 const LEAST_LIKENESS = 0.015;
 const LEAST_SCORE = 0.125;
 /** A verse joins a partner that prefers another only with this share of the other's likeness. */
-const LEAST_SHARE_OF_RIVAL = 0.3;
+const LEAST_SHARE_OF_RIVAL = 0.2;
 const LEAST_SECOND_LIKENESS = 0.05;
 
 /** Shared rare syllable pairs, measured so that a verse can also match part of a longer one. */

@@ -17,6 +17,10 @@ export function pairRows(verses: PairedRow, matches: readonly Match[]): PairedRo
   };
   for (const match of matches) {
     const group = groupOf.a.get(match.a) ?? groupOf.b.get(match.b) ?? { a: [], b: [] };
+    // A row is one stretch of each side: a far-off echo of it stays in its own place.
+    const adjoins = (side: Side): boolean =>
+      group[side].length === 0 || group[side].some(index => Math.abs(index - match[side]) <= 1);
+    if (!adjoins('a') || !adjoins('b')) continue;
     join(group, 'a', match.a);
     join(group, 'b', match.b);
   }

@@ -41,14 +41,19 @@ const FIRST_BATCH = { initialDrawBatchSize: 6 };
 export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
   const { rows, renderItem, destination, visit, onMove, ref } = props;
   const list = useRef<FlashListRef<Row>>(null);
-  const place = useRef({ anchor: { index: 0, fraction: 0 }, visit: '', offset: 0 }).current;
+  const place = useRef({
+    anchor: { index: 0, fraction: 0 },
+    visit: '',
+    offset: 0,
+    arrived: true,
+  }).current;
   const [height, setHeight] = useState(0);
 
   function hold(): void {
     const row = list.current?.getLayout(place.anchor.index);
     const offset = row ? row.y + row.height * place.anchor.fraction : place.offset;
-    if (Math.abs(offset - place.offset) < 1) return;
-    place.offset = offset;
+    if (place.arrived && Math.abs(offset - place.offset) < 1) return;
+    Object.assign(place, { offset, arrived: false });
     list.current?.scrollToOffset({ offset, animated: false });
   }
 
@@ -68,12 +73,17 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const offset = nativeEvent.contentOffset.y;
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const offset = contentOffset.y;
     const distance = offset - place.offset;
-    if (Math.abs(distance) < 1) return;
+    // Without the user, a list scrolls when it is resized, or stops short while rows are unmeasured.
+    const resized = Math.abs(layoutMeasurement.height - height) > 1;
+    const stoppedShort =
+      distance <= -1 && offset + layoutMeasurement.height >= contentSize.height - 1;
+    if (!place.arrived && stoppedShort) return;
+    place.arrived = !resized;
+    if (resized || Math.abs(distance) < 1) return;
     place.offset = offset;
-    // A list that is being resized or hidden scrolls without the user.
-    if (Math.abs(nativeEvent.layoutMeasurement.height - height) > 1) return;
     place.anchor = anchorAt(offset);
     onMove(place.anchor, distance);
   }
@@ -93,7 +103,7 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
       style={layout.fill}
       onLayout={({ nativeEvent }) => {
         // Whatever hid or resized the list may have moved it too.
-        if (place.offset > 0) place.offset = -1;
+        place.arrived = false;
         setHeight(nativeEvent.layout.height);
       }}
     >

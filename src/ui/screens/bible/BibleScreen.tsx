@@ -72,7 +72,7 @@ export function BibleScreen(): ReactElement {
               </View>
             ))}
           </View>
-          {comparison && <PairedVerses rows={comparison.rows} panes={panes} stacked={stacked} />}
+          {comparison && <PairedVerses comparison={comparison} panes={panes} stacked={stacked} />}
         </>
       ) : (
         <Panes

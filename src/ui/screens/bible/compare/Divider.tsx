@@ -52,7 +52,11 @@ export function Divider({ stacked, extent }: { stacked: boolean; extent: number 
         style={[styles.grip, stacked ? styles.inBar : styles.upright]}
         {...keyboard}
       >
-        <Icon icon={stacked ? 'drag-horizontal' : 'drag-vertical'} size={16} tone="quiet" />
+        <Icon
+          icon={stacked ? 'drag-horizontal' : 'drag-vertical'}
+          size={stacked ? 24 : 16}
+          tone="quiet"
+        />
       </View>
     </GestureDetector>
   );

@@ -5,8 +5,9 @@ import { formatPassage } from '../../../../domain/bible/citation';
 import { versePassage } from '../../../../domain/bible/passage';
 import { coversVerse } from '../../../../domain/bible/verse';
 import { sameChapter } from '../../../../domain/bible/verseKey';
+import type { Comparison } from '../../../../domain/compare/comparison';
 import type { PairedRow } from '../../../../domain/compare/rows';
-import type { Side } from '../../../../domain/panes';
+import { otherSide, type Side } from '../../../../domain/panes';
 import { reader } from '../../../../state/reader/readerSlice';
 import { useAppSelector, useAppStore } from '../../../../state/store';
 import { AnchoredList, type Anchor } from '../../../blocks/AnchoredList';
@@ -16,7 +17,7 @@ import { color, space } from '../../../theme/tokens';
 import type { PaneContent } from '../pane/usePaneContent';
 
 interface PairedVersesProps {
-  rows: readonly PairedRow[];
+  comparison: Comparison;
   panes: Record<Side, PaneContent>;
   stacked: boolean;
 }
@@ -24,7 +25,8 @@ interface PairedVersesProps {
 const SIDES = ['a', 'b'] as const;
 
 /** Verse by verse: matching verses share a row. */
-export function PairedVerses({ rows, panes, stacked }: PairedVersesProps): ReactElement {
+export function PairedVerses({ comparison, panes, stacked }: PairedVersesProps): ReactElement {
+  const { rows, matches } = comparison;
   const { t } = useTranslation();
   const [store, language] = [useAppStore(), useLanguage()];
   const visit = useAppSelector(({ reader: { a, b } }) => `${a.jumps} ${b?.jumps} ${rows.length}`);
@@ -40,6 +42,12 @@ export function PairedVerses({ rows, panes, stacked }: PairedVersesProps): React
       if (top) store.dispatch(reader.scrolled({ side, top }));
     }
   }
+  function absence(row: PairedRow, side: Side): string {
+    const alone = row[otherSide(side)][0]?.key;
+    const echo = matches.find(match => match[otherSide(side)] === alone)?.[side];
+    if (!echo) return t('compare.noPartner');
+    return t('compare.pairedElsewhere', { name: formatPassage(versePassage(echo), language) });
+  }
   function cell(row: PairedRow, side: Side): ReactElement {
     const { passage, renderVerse } = panes[side];
     const [first] = row[side];
@@ -52,7 +60,7 @@ export function PairedVerses({ rows, panes, stacked }: PairedVersesProps): React
       >
         {(named || !first) && (
           <Label size="caption" tone="quiet" style={styles.caption}>
-            {first ? formatPassage(versePassage(first.key), language) : t('compare.noPartner')}
+            {first ? formatPassage(versePassage(first.key), language) : absence(row, side)}
           </Label>
         )}
         {row[side].map((verse, index) => (
