@@ -1,39 +1,7 @@
 import { createSearch } from '../src/storage/search/search';
 import { verseIndexStatements } from '../src/storage/search/verseIndex';
-import { RECORD_INDEX_SCHEMA, reindexStatements } from '../src/storage/search/recordIndex';
 import { openNodeDatabase } from '../tools/nodeDatabase';
-
-/** As much of a `Library` as search uses, around the real index. */
-export async function openTestLibrary() {
-  const database = openNodeDatabase();
-  await database.transact([
-    ...RECORD_INDEX_SCHEMA,
-    { sql: 'CREATE TABLE record (kind, id, json, PRIMARY KEY (kind, id))' },
-  ]);
-  const listeners = [];
-  let updatedAt = 0;
-  const select = async (kind, where, params) => {
-    const rows = await database.all(`SELECT json FROM record ${where} AND kind = ?`, [
-      ...params,
-      kind,
-    ]);
-    return rows.flatMap(row => JSON.parse(row.json) ?? []);
-  };
-  async function write(changes) {
-    const statements = [];
-    for (const { kind, id, fields } of changes) {
-      const [before] = await select(kind, 'WHERE id = ?', [id]);
-      const after = fields && { ...fields, id, updatedAt: ++updatedAt };
-      statements.push(...reindexStatements(kind, id, before, after), {
-        sql: 'REPLACE INTO record VALUES (?, ?, ?)',
-        params: [kind, id, JSON.stringify(after ?? null)],
-      });
-    }
-    await database.transact(statements);
-    for (const listener of listeners) listener({ kinds: new Set(changes.map(({ kind }) => kind)) });
-  }
-  return { database, select, write, subscribe: listener => listeners.push(listener) };
-}
+import { emptyLibrary } from './library';
 
 /** Search over an empty library and a small Bible, whose texts are the verses of Psalm 119. */
 export async function openTestSearch(texts, thesaurus = []) {
@@ -49,6 +17,6 @@ export async function openTestSearch(texts, thesaurus = []) {
     ...thesaurus.map(params => ({ sql: 'INSERT INTO thesaurus VALUES (?, ?, ?)', params })),
     ...verseIndexStatements(verses),
   ]);
-  const library = await openTestLibrary();
+  const library = await emptyLibrary();
   return { library, search: createSearch(bible, library) };
 }

@@ -34,7 +34,8 @@ function drive(page) {
         const rows = [...pane.querySelectorAll('[data-testid^=verse-]')];
         let list = rows[0];
         while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-        const edge = list?.getBoundingClientRect().top + 2;
+        const line = pane.querySelector('[data-testid=section-line]')?.getBoundingClientRect();
+        const edge = (line?.bottom ?? list?.getBoundingClientRect().top) + 2;
         return rows
           .map(row => [row.getBoundingClientRect().bottom, row.dataset.testid.slice(6)])
           .filter(([bottom]) => bottom > edge)

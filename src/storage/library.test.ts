@@ -53,7 +53,9 @@ test('a full disk refuses the whole write, and the next one works', async () => 
   const library = await emptyLibrary();
   await library.database.all('PRAGMA max_page_count = 1');
   const large = reflection('large', { bodyText: '가'.repeat(100_000) });
-  await expect(library.write([reflection('small'), large])).rejects.toThrow('full');
+  await expect(library.write([reflection('small'), large])).rejects.toMatchObject({
+    code: 'SQLITE_FULL',
+  });
   expect(await library.select('reflection')).toEqual([]);
   await library.write([reflection('small')]);
   expect(await library.select('reflection')).toHaveLength(1);

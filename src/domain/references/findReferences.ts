@@ -87,6 +87,9 @@ export function findReferences(document: string): Mention[] {
       const next: number | undefined = after(LIST_GOES_ON, text, span.next);
       span = next === undefined ? undefined : readSpan(text, next);
       if (span && !continuesList(text, span, passage)) break;
+      // After a semicolon, a bare number is a chapter.
+      if (next && text[next - 1] === ';' && span?.from.unit === 'bare' && !span.to)
+        chapter = undefined;
       offset = next ?? offset;
     }
   }

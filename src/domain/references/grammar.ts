@@ -71,7 +71,9 @@ export function readSpan(text: string, at: number): Span | undefined {
   if (!from) return undefined;
   const through = after(THROUGH, text, from.next);
   const to = through === undefined ? undefined : readSpot(text, through);
-  if (!to) return { from: from.spot, next: from.next };
+  // "31절에서 3가지를" is no range: after a word, the end must say what it counts.
+  const unsaid = to?.spot.unit === 'bare' && !text.slice(from.next, through).includes('-');
+  if (!to || unsaid) return { from: from.spot, next: from.next };
   return { from: from.spot, to: to.spot, next: after(CLOSING, text, to.next) ?? to.next };
 }
 

@@ -16,9 +16,16 @@ const clean = (text: string): string => plainSigns(text.normalize('NFC')).trim()
 /** The book's name at the start of a typed reference. */
 export const typedBookName = (text: string): string => NAME.exec(clean(text))?.[0] ?? '';
 
+/** "1, 2절" is the range 1-2. */
+const joinNeighbours = (list: string, first: string, second: string): string =>
+  Number(first) + 1 === Number(second) ? `${first}-${second}` : list;
+
 function parseNumbers(text: string, book: number, chapter?: number): Parsed {
   // "롬 8 28" is how a colon is skipped on a phone's keyboard.
-  const numbers = text.trim().replace(/^(\d+) +(?=\d)/, '$1:');
+  const numbers = text
+    .trim()
+    .replace(/^(\d+) +(?=\d)/, '$1:')
+    .replace(/(\d+)절?\s*[,·]\s*(\d+)(?=[절장]?$)/, joinNeighbours);
   const span = readSpan(numbers, 0);
   return span?.next === numbers.length ? resolveSpan(span, book, chapter) : UNREADABLE;
 }

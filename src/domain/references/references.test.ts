@@ -58,6 +58,14 @@ test('citations and passage ids read back as the same verses', () => {
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
+test.each([
+  ['이사야 40장 31절에서 3가지를', ['ISA.40.31']],
+  ['계 21:1; 22', ['REV.21.1', 'REV.22']],
+  ['John 3:16, 1 John 4:8', ['JHN.3.16', '1JN.4.8']],
+])('finds %s', (text, expected) => {
+  expect(findReferences(text).map(({ passage }) => toPassageId(passage))).toEqual(expected);
+});
+
 test('documents give the labelled references', () => {
   const wrong = readJsonLines('test/fixtures/references.jsonl')
     .map(sample => ({

@@ -27,6 +27,8 @@ interface AnchoredListProps<Row> {
   /** Where to go, at first and whenever `visit` changes. */
   destination: () => Anchor;
   visit: string;
+  /** The height of whatever lies over the list's top edge. */
+  topInset?: number;
   /** `distance` is how far the user scrolled, and absent when the list was moved for them. */
   onMove: (anchor: Anchor, distance?: number) => void;
   ref?: Ref<AnchoredListHandle>;
@@ -39,7 +41,7 @@ const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 /** A list that holds its place by row, not by pixel, so that no change of layout moves it. */
 export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
-  const { rows, renderItem, destination, visit, onMove, ref } = props;
+  const { rows, renderItem, destination, visit, onMove, topInset = 0, ref } = props;
   const list = useRef<FlashListRef<Row>>(null);
   const place = useRef({
     anchor: { index: 0, fraction: 0 },
@@ -51,13 +53,17 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
 
   function hold(): void {
     const row = list.current?.getLayout(place.anchor.index);
-    const offset = row ? row.y + row.height * place.anchor.fraction : place.offset;
+    const offset = row
+      ? Math.max(0, row.y + row.height * place.anchor.fraction - topInset)
+      : place.offset;
     if (place.arrived && Math.abs(offset - place.offset) < 1) return;
     Object.assign(place, { offset, arrived: false });
     list.current?.scrollToOffset({ offset, animated: false });
   }
 
-  function anchorAt(offset: number): Anchor {
+  function anchorAt(scrolled: number): Anchor {
+    if (scrolled <= 0) return { index: 0, fraction: 0 };
+    const offset = scrolled + topInset;
     for (let index = rows.length - 1; index >= 0; index--) {
       const row = list.current?.getLayout(index);
       if (!row || row.y > offset + 1) continue;

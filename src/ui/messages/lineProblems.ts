@@ -15,6 +15,7 @@ export function describeLineProblem(problem: LineProblem, language: Language): s
       });
     case 'emptyHeading':
     case 'noRange':
+    case 'title':
     case 'tooMany':
       return i18next.t(`outlines.${problem.code}`, { limit: MAX_OUTLINE_ITEMS });
     default:

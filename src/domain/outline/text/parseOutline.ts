@@ -7,7 +7,8 @@ import { settle } from '../tree';
 import { headingProblem, type HeadingProblem } from '../validation';
 import { readLine, type OutlineLine } from './readLine';
 
-export type LineProblem = ReferenceProblem | HeadingProblem | { code: 'noRange' | 'tooMany' };
+export type LineProblem =
+  ReferenceProblem | HeadingProblem | { code: 'noRange' | 'tooMany' | 'title' };
 
 export interface PastedOutline {
   points: Point[];
@@ -56,11 +57,19 @@ function rangeOfParts(lines: OutlineLine[], levels: number[], at: number): Verse
   return { start: Math.min(...parts.map(p => p.start)), end: Math.max(...parts.map(p => p.end)) };
 }
 
+/** A first line that is unnumbered, names no part of the passage, and is the only one of its kind. */
+function isTitle(first: OutlineLine, rest: readonly OutlineLine[], whole: VerseRange): boolean {
+  const { range, style, indent, problem } = first;
+  if (problem || rest.length === 0 || !/^#{0,2}$/.test(style)) return false;
+  if (range) return range.start === whole.start && range.end === whole.end;
+  const isPeer = (line?: OutlineLine): boolean => line?.style === style && line.indent === indent;
+  return isPeer(rest[0]) || !rest.some(isPeer);
+}
+
 /** An outline as people write it in a word processor, in Markdown or in a spreadsheet. */
 export function parseOutline(pasted: string, scope: OutlineScope): PastedOutline {
   const skipped: PastedOutline['skipped'] = [];
   const lines: (OutlineLine & { line: number; text: string })[] = [];
-  const whole = scopePassage(scope);
   let romanSeen = false;
   const plain = pasted.normalize('NFC').replace(/[\ufeff\u200b]/g, '');
   for (const [index, text] of plain.split(/\r\n|[\n\r\v\u2028\u2029]/).entries()) {
@@ -72,12 +81,24 @@ export function parseOutline(pasted: string, scope: OutlineScope): PastedOutline
     }
     const line = readLine(text, scope, romanSeen);
     romanSeen ||= line.style === 'Ⅰ';
-    const spansAll =
-      !line.range || (line.range.start === whole.start && line.range.end === whole.end);
-    const isTitle = lines.length === 0 && /^#?$/.test(line.style) && spansAll;
-    const keeps = isTitle && line.range && !/[장편]|\d:/.test(text);
-    if (isTitle && !keeps) skipped.push({ ...place, problem: line.problem ?? { code: 'noRange' } });
+    const previous = lines[lines.length - 1];
+    // A range on a line of its own belongs to the heading above it.
+    if (line.range && !line.heading && previous && !previous.range) previous.range = line.range;
     else lines.push({ ...line, ...place });
+  }
+  const [first] = lines;
+  if (first && isTitle(first, lines.slice(1), scopePassage(scope))) {
+    skipped.push({ line: first.line, text: first.text, problem: { code: 'title' } });
+    lines.shift();
+  }
+  // "1 …", "2 …" is numbering only when every line counts on.
+  if (
+    lines.length > 1 &&
+    lines.every(
+      (line, at) => !line.style && line.heading.match(/^\d+\s/)?.[0].trim() === `${at + 1}`,
+    )
+  ) {
+    for (const line of lines) line.heading = line.heading.replace(/^\d+\s+/, '');
   }
   const levels = levelsOf(lines);
   const points: Point[] = [];

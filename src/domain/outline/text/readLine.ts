@@ -14,7 +14,7 @@ export interface OutlineLine {
 
 const ORDINALS = '가나다라마바사아자차카타파하';
 const MARKER = new RegExp(
-  String.raw`^(?:#{1,6}\s|[-*+]\s|[•·∙◦▪■□●○◆◇▶▷※\uf0a7\uf0b7①-⑳㉠-㉻⑴-⒇]|[Ⅰ-ⅿ]+[.)]?` +
+  String.raw`^(?:#{1,6}\s|[-*+]\s|[o§lnuvØ]\t|[•·∙◦▪■□●○◆◇▶▷※\uf0a7\uf0b7①-⑳㉠-㉻⑴-⒇]|[Ⅰ-ⅿ]+[.)]?` +
     String.raw`|\((?:\d+|[a-z]|[${ORDINALS}])\)|\d+(?:\.\d+)+\.?\s|\d+[.)](?!\d+[-절])` +
     String.raw`|(?:[IVXLCDM]+|[ivx]+|([A-Za-z])\1*|[가-힣]{1,3}(?=[.)]\s)|[${ORDINALS}])[.)]|(?:첫|둘|셋|넷|다섯|여섯|일곱|여덟|아홉|열)째[,.:]?)\s*`,
 );
@@ -58,8 +58,14 @@ function cuts(line: string): Cut[] {
 
 const unwrap = (heading: string): string =>
   heading
-    .replace(/^[\s,:|：–—-]+|[\s,:|：–—…·-]+$/g, '')
+    .replace(/^[\s,:|：–—-]+|(?:[\s,:|：–—…·-]|\.{2,})+$/g, '')
     .replace(/^"(.*)"$/, (_, quoted: string) => quoted.replace(/""/g, '"'));
+
+/** Joins a spreadsheet's first-verse and last-verse columns, and moves a range out of mid-line. */
+const tidy = (text: string): string =>
+  text
+    .replace(/[\t,]([\d:]+)[\t,]([\d:]+)[\t,]*$/, '\t$1-$2')
+    .replace(/^([^()]+?)\s*(\([^()]*\d[^()]*\))([\s:][^()]*[^\s.*_()])$/, '$1$3 $2');
 
 export function readLine(raw: string, scope: OutlineScope, romanSeen: boolean): OutlineLine {
   const body = raw
@@ -69,7 +75,7 @@ export function readLine(raw: string, scope: OutlineScope, romanSeen: boolean): 
   const indent = (/^\s*/.exec(raw)?.[0] ?? '').replace(/[\t\u3000]/g, '    ').length;
   // Folding turns every dash into a hyphen and keeps the length, so offsets hold for `body`.
   const marker = (MARKER.exec(plainSigns(body)) ?? /^\d+\t(?=.*\t)/.exec(body))?.[0] ?? '';
-  const text = body.slice(marker.length);
+  const text = tidy(body.slice(marker.length));
   const line = { indent, style: styleOf(plainSigns(marker).trim(), romanSeen), heading: text };
   let problem: ReferenceProblem | undefined;
   for (const [from, to, range] of cuts(plainSigns(text))) {

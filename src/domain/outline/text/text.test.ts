@@ -26,10 +26,24 @@ test.each(readJsonLines('test/fixtures/outlines.jsonl'))(
   },
 );
 
+test.each([
+  '자유\t1\t2\n삶\t3\t11',
+  '제목,시작,끝\n자유,1,2\n삶,3,11',
+  'o\t자유 (1, 2절)\no\t삶 ...... 3-11',
+  '1. 자유\n(1-2절)\n2. 삶\n(3-11절)',
+  '1 자유 (1-2)\n2 삶 (3-11)',
+])('pastes %j', text => {
+  expect(toItems(parseOutline(text, scopeOf('ROM.8')).points)).toEqual([
+    { heading: '자유', startVerseId: 'ROM.8.1', endVerseId: 'ROM.8.2' },
+    { heading: '삶', startVerseId: 'ROM.8.3', endVerseId: 'ROM.8.11' },
+  ]);
+});
+
 test('levels come from indentation, numbering or ranges', () => {
   expect(levels('- 가 (1-9)\n  - 나 (1-2)\n- 다 (10)')).toEqual([0, 1, 0]);
   expect(levels('Ⅰ. 가 (1-9)\n1) 나 (1-2)\n2) 다 (3-9)\nⅡ. 라 (10)')).toEqual([0, 1, 1, 0]);
   expect(levels('큰 뜻 1-9\n작은 뜻 1-2\n다음 10-11')).toEqual([0, 1, 0]);
+  expect(levels('전에는\n  죄 (1-3)\n이제는\n  은혜 (4-9)')).toEqual([0, 1, 0, 1]);
   expect(levels('하나 (28)\n둘 (28)\n셋 (28)')).toEqual([0, 0, 0]);
 });
 
@@ -39,7 +53,7 @@ test('every line that gives no point is reported with its reason', () => {
     scopeOf('ROM.8'),
   );
   expect(skipped.map(({ line, problem }) => `${line} ${problem.code}`)).toEqual([
-    '1 noRange',
+    '1 title',
     '3 noVerse',
     '4 reversed',
     '5 noRange',

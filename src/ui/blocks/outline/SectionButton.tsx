@@ -18,10 +18,37 @@ interface SectionButtonProps {
   links: readonly LinkedNote[];
 }
 
+function SectionMenu({
+  section,
+  side,
+  links,
+  onClose,
+}: SectionButtonProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [openPassage, routes] = [useOpenPassage(), useRoutes()];
+  return (
+    <MenuSheet
+      title={section.heading}
+      onClose={onClose}
+      items={[
+        {
+          icon: 'compare-horizontal',
+          title: t('outlines.openInCompare'),
+          onPress: () => openPassage(versePassage(section.start, section.end), otherSide(side)),
+        },
+        ...links.map(({ id, title }) => ({
+          icon: 'note-text-outline' as const,
+          title,
+          onPress: () => routes.navigate('Reflection', { id }),
+        })),
+      ]}
+    />
+  );
+}
+
 /** Counts a section's reflections, and opens them or the section in the other pane. */
 export function SectionButton({ section, side, links }: SectionButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [openPassage, routes] = [useOpenPassage(), useRoutes()];
   const [open, setOpen] = useState(false);
   const notes = uniqBy(
     links.filter(link => rangesOverlap(link, section)),
@@ -46,22 +73,7 @@ export function SectionButton({ section, side, links }: SectionButtonProps): Rea
         )}
       </Tap>
       {open && (
-        <MenuSheet
-          title={section.heading}
-          onClose={() => setOpen(false)}
-          items={[
-            {
-              icon: 'compare-horizontal',
-              title: t('outlines.openInCompare'),
-              onPress: () => openPassage(versePassage(section.start, section.end), otherSide(side)),
-            },
-            ...notes.map(({ id, title }) => ({
-              icon: 'note-text-outline' as const,
-              title,
-              onPress: () => routes.navigate('Reflection', { id }),
-            })),
-          ]}
-        />
+        <SectionMenu section={section} side={side} links={notes} onClose={() => setOpen(false)} />
       )}
     </>
   );

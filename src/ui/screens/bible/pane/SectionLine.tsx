@@ -5,7 +5,7 @@ import type { Heading } from '../../../../domain/outline/headings';
 import { Label } from '../../../blocks/Label';
 import { color, layout, space } from '../../../theme/tokens';
 
-const SECTION_LINE_HEIGHT = 28;
+export const SECTION_LINE_HEIGHT = 28;
 
 /** Names the section being read once the outline card is out of view. */
 export function SectionLine(props: { section: Heading; onPress: () => void }): ReactElement {
@@ -28,6 +28,14 @@ export function SectionLine(props: { section: Heading; onPress: () => void }): R
 }
 
 const styles = StyleSheet.create({
-  line: { height: SECTION_LINE_HEIGHT, justifyContent: 'center', backgroundColor: color.tint },
+  // Over the text, so that its coming and going moves nothing.
+  line: {
+    position: 'absolute',
+    width: '100%',
+    zIndex: 1,
+    height: SECTION_LINE_HEIGHT,
+    justifyContent: 'center',
+    backgroundColor: color.tint,
+  },
   text: { paddingHorizontal: space.m },
 });

@@ -25,7 +25,7 @@ import { InTextHeadings } from '../../../blocks/outline/InTextHeadings';
 import { OutlineCard } from '../../../blocks/outline/OutlineCard';
 import { useLanguage } from '../../../messages/i18n';
 import { paneRows, type PaneRow } from './paneRows';
-import { SectionLine } from './SectionLine';
+import { SECTION_LINE_HEIGHT, SectionLine } from './SectionLine';
 import { Swipeable } from './Swipeable';
 import type { PaneContent } from './usePaneContent';
 
@@ -135,6 +135,7 @@ export function VerseList({ side, content, onScrolled, ref }: VerseListProps): R
         <AnchoredList
           ref={list}
           rows={rows}
+          topInset={rows.some(row => row.of.headings.size > 0) ? SECTION_LINE_HEIGHT : 0}
           renderItem={renderItem}
           visit={visit.current}
           destination={destination}
