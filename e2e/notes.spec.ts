@@ -36,6 +36,17 @@ test('acceptance 5: a reflection appears in its folder and under its tag', async
   await app.tap(/은혜/);
   await expect(app.button(/^합력하여/)).toBeVisible();
   await expect(app.button('섭리 · 2')).toBeVisible();
+
+  await app.tap('이름 바꾸기');
+  await app.field('이름').fill('섭리');
+  await app.tap('합치기');
+  await expect(app.button(/섭리 ?2$/)).toBeVisible();
+  await expect(app.button(/은혜/)).toBeHidden();
+  await app.tab('노트');
+  await app.tap('삭제');
+  await app.text(/^삭제$/).click();
+  await expect(app.button(/^이처럼/)).toBeVisible();
+  await expect(app.button(/^합력하여/)).toBeVisible();
 });
 
 test('search finds verses, reflections and summaries, and opens a verse', async ({ app }) => {

@@ -2,13 +2,16 @@ import {
   countTags,
   findOrCreate,
   listNotes,
+  namesake,
+  renameOrMerge,
+  type NamedLabel,
   type NoteEntry,
   type TagCount,
 } from '../storage/queries/notes';
 import type { Change, Library } from '../storage/library';
 import { useQuery } from './services';
 
-export type { NoteEntry };
+export { namesake, renameOrMerge, type NoteEntry };
 
 const NOTE_KINDS = ['reflection', 'summary', 'tag', 'folder'] as const;
 
@@ -18,6 +21,9 @@ export const useNotes = (filter: { folderId?: string; tagId?: string }): NoteEnt
 export const useTagCounts = (alongside?: string): TagCount[] | undefined =>
   useQuery(['tagCounts', alongside], NOTE_KINDS, ({ library }) => countTags(library, alongside))
     .data;
+
+export const useLabels = (kind: 'tag' | 'folder'): NamedLabel[] | undefined =>
+  useQuery(['labels', kind], [kind], ({ library }) => library.select(kind, 'ORDER BY name')).data;
 
 /** Where a note is filed, as its editor holds it: a folder's name, and tag names between commas. */
 export interface Filing {

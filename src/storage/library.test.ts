@@ -5,7 +5,7 @@ import { openNodeDatabase } from '../../tools/nodeDatabase';
 import { parsePassageId } from '../domain/bible/passage';
 import { NewerDatabaseError } from './migrations';
 import { openLibrary } from './openLibrary';
-import { countTags, findOrCreate, listNotes } from './queries/notes';
+import { countTags, findOrCreate, listNotes, renameOrMerge } from './queries/notes';
 import { outlinedBooks } from './queries/outlines';
 import { loadReading } from './queries/reading';
 
@@ -97,4 +97,6 @@ test('tags are one whatever their case or spaces, and count the notes that they 
   expect(await countTags(library, ids[0])).toEqual([{ id: ids[1], name: '믿음', uses: 2 }]);
   expect(await listNotes(library, { tagId: ids[0] })).toHaveLength(2);
   expect(await listNotes(library, {})).toHaveLength(3);
+  await renameOrMerge(library, 'tag', ids[1], 'GRACE');
+  expect(await countTags(library)).toEqual([{ id: ids[0], name: 'Grace', uses: 2 }]);
 });

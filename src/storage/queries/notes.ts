@@ -1,6 +1,6 @@
 import { newId } from '../../domain/ids';
 import { cleanText } from '../../domain/text';
-import type { Change, Library } from '../library';
+import type { Change, Library, Patch } from '../library';
 
 /** A reflection or a summary, as lists show it. Summaries have a book and a chapter. */
 export interface NoteEntry {
@@ -74,4 +74,41 @@ export async function findOrCreate(
       return id;
     });
   return { ids: [...new Set(ids)], changes };
+}
+
+export interface NamedLabel {
+  id: string;
+  name: string;
+}
+
+/** The other tag or folder that has a name already. */
+export const namesake = (
+  labels: readonly NamedLabel[],
+  id: string,
+  name: string,
+): NamedLabel | undefined =>
+  labels.find(label => label.id !== id && foldName(label.name) === foldName(name));
+
+/** Renaming onto another's name moves every note there, and deletes this one. */
+export async function renameOrMerge(
+  library: Library,
+  kind: 'tag' | 'folder',
+  id: string,
+  name: string,
+): Promise<void> {
+  const survivor = namesake(await library.select(kind), id, name)?.id;
+  if (!survivor) return library.write([{ kind, id, patch: { name } } as Patch]);
+  const changes: Change[] = [{ kind, id, deleted: true }];
+  for (const noteKind of ['reflection', 'summary'] as const) {
+    const where = kind === 'tag' ? 'WHERE instr(tagIds, json_quote(?))' : 'WHERE folderId = ?';
+    for (const note of await library.select(noteKind, where, [id])) {
+      const tagIds = [...new Set(note.tagIds.map(tag => (tag === id ? survivor : tag)))];
+      changes.push({
+        kind: noteKind,
+        id: note.id,
+        patch: kind === 'tag' ? { tagIds } : { folderId: survivor },
+      } as Patch);
+    }
+  }
+  return library.write(changes);
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotes } from '../../../state/notes';
-import { useQuery } from '../../../state/services';
+import { useLabels, useNotes } from '../../../state/notes';
 import { Screen } from '../../bars/Screen';
 import { Action } from '../../blocks/Action';
+import { LabelActions } from '../../blocks/LabelActions';
 import { EmptyState } from '../../blocks/lists';
 import { NoteList } from '../../blocks/NoteList';
 import { ChipRow, ToggleChip } from '../../blocks/ToggleChip';
@@ -12,13 +12,16 @@ import { useRoutes } from '../../routes/params';
 export function NotesScreen(): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
-  const [folderId, setFolderId] = useState<string>();
+  const [chosen, setFolderId] = useState<string>();
+  const folders = useLabels('folder') ?? [];
+  const folderId = folders.find(({ id }) => id === chosen)?.id;
   const notes = useNotes({ folderId });
-  const { data: folders = [] } = useQuery(['folders'], ['folder'], ({ library }) =>
-    library.select('folder', 'ORDER BY name'),
-  );
   return (
-    <Screen tab title={t('common.Notes')}>
+    <Screen
+      tab
+      title={t('common.Notes')}
+      actions={folderId !== undefined && <LabelActions kind="folder" id={folderId} />}
+    >
       {folders.length > 0 && (
         <ChipRow>
           {[{ id: undefined, name: t('library.allFolders') }, ...folders].map(({ id, name }) => (

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotes, useTagCounts } from '../../../state/notes';
-import { useQuery } from '../../../state/services';
+import { useLabels, useNotes, useTagCounts } from '../../../state/notes';
 import { Screen } from '../../bars/Screen';
+import { LabelActions } from '../../blocks/LabelActions';
 import { Band, EmptyState, ListRow } from '../../blocks/lists';
 import { NoteList } from '../../blocks/NoteList';
 import { PillButton } from '../../blocks/PillButton';
@@ -34,11 +35,15 @@ export function TagsScreen(): ReactElement {
 export function TagScreen({ route: { params }, navigation }: ScreenProps<'Tag'>): ReactElement {
   const { t } = useTranslation();
   const [notes, related = []] = [useNotes({ tagId: params.id }), useTagCounts(params.id)];
-  const { data: tag } = useQuery(['tag', params.id], ['tag'], ({ library }) =>
-    library.get('tag', params.id),
-  );
+  const tags = useLabels('tag');
+  const tag = tags?.find(({ id }) => id === params.id);
+  const gone = tags !== undefined && !tag;
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (gone && focused) navigation.goBack();
+  }, [gone, focused, navigation]);
   return (
-    <Screen title={tag?.name ?? ''}>
+    <Screen title={tag?.name ?? ''} actions={<LabelActions kind="tag" id={params.id} />}>
       {related.length > 0 && <Band>{t('library.relatedTags')}</Band>}
       <ChipRow>
         {related.map(({ id, name, uses }) => (
