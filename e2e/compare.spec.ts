@@ -10,6 +10,7 @@ test('acceptance 3: a cross-reference opens beside John 3, and steps on', async 
   await page.getByTestId('cross-references').getByRole('button').first().click();
   await expect(app.title('b')).toContainText('로마서 5:8');
   await app.expectTop('b', 'ROM.5.8');
+  expect((await page.getByTestId('header-a').boundingBox()).y).toBe(0);
   await app.tap('다음 관주');
   await expect(app.pane('b')).toContainText(/2 \/ \d+/);
   await app.expectTop('a', 'JHN.3.16');

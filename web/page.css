@@ -18,7 +18,8 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  /* Unlike hidden, clip cannot be scrolled by focusing something in a sheet that is sliding in. */
+  overflow: clip;
 }
 #root {
   display: flex;

@@ -9,6 +9,11 @@ export const chapterCounter = (book: number): string => (book === PSALMS ? '편'
 export const bookName = (book: number, language: Language): string =>
   bookByNumber(book).name[language];
 
+function shortBookName(book: number, language: Language): string {
+  const { koShort, name } = bookByNumber(book);
+  return language === 'ko' ? koShort : name.en.slice(0, /^\d/.test(name.en) ? 5 : 4).trim();
+}
+
 const span = (from: string | number, to: string | number): string =>
   from === to ? `${from}` : `${from}–${to}`;
 const chapterAndVerse = (key: VerseKey): string => `${chapterOf(key)}:${verseOf(key)}`;
@@ -27,9 +32,18 @@ export function formatNumbers(passage: Passage, language: Language): string {
 }
 
 /** `로마서 8:28–30`, `시편 23편`, `Matthew 5–7`. */
-export function formatPassage(passage: Passage, language: Language): string {
+export function formatPassage(passage: Passage, language: Language, nameOf = bookName): string {
   const cite = (part: Passage): string =>
-    `${bookName(bookOf(part.start), language)} ${formatNumbers(part, language)}`;
+    `${nameOf(bookOf(part.start), language)} ${formatNumbers(part, language)}`;
   if (bookOf(passage.start) === bookOf(passage.end)) return cite(passage);
   return span(cite({ ...passage, end: passage.start }), cite({ ...passage, start: passage.end }));
+}
+
+const NARROW_TITLE_LENGTH = { ko: 11, en: 12 };
+
+/** For a phone's header, where cutting a long citation would lose its numbers. */
+export function formatNarrow(passage: Passage, language: Language): string {
+  const full = formatPassage(passage, language);
+  const fits = full.length <= NARROW_TITLE_LENGTH[language];
+  return fits ? full : formatPassage(passage, language, shortBookName);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../Action';
@@ -25,7 +25,7 @@ interface OutlineCardProps extends OutlinedChapter {
   onGoTo: (verse: VerseKey) => void;
 }
 
-export function OutlineCard(props: OutlineCardProps): ReactElement {
+export const OutlineCard = memo(function OutlineCard(props: OutlineCardProps): ReactElement {
   const { chapter, chapterItems, bookItems, side, links, onGoTo } = props;
   const { t } = useTranslation();
   const [language, routes, dispatch] = [useLanguage(), useRoutes(), useAppDispatch()];
@@ -91,7 +91,7 @@ export function OutlineCard(props: OutlineCardProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { backgroundColor: color.tint, borderRadius: space.m },

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { bookName, formatPassage } from '../../../domain/bible/citation';
+import { bookName, formatNarrow, formatPassage } from '../../../domain/bible/citation';
 import type { Verse } from '../../../domain/bible/verse';
 import { numberPoints, toItems, type Points } from '../../../domain/outline/points';
 import { MAX_OUTLINE_ITEMS, scopePassage } from '../../../domain/outline/scope';
@@ -114,7 +114,7 @@ function OutlineEditor(
   const name =
     scope.chapter === null
       ? bookName(scope.book, language)
-      : formatPassage(scopePassage(scope), language);
+      : (wide ? formatPassage : formatNarrow)(scopePassage(scope), language);
   const index = points.findIndex(point => overlay && 'id' in overlay && point.id === overlay.id);
   const sheet = { points, index, scope, edit, onClose: close };
 
@@ -163,7 +163,7 @@ function OutlineEditor(
             {...editor}
             points={points}
             checking={checking}
-            hintFor={key => openingWords(texts.get(key) ?? '')}
+            hintFor={key => t('outlines.hint', { words: openingWords(texts.get(key) ?? '') })}
             onOpen={openPoint}
           />
           <ScriptureColumn

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatPassage } from '../../../../domain/bible/citation';
+import { formatNarrow, formatPassage } from '../../../../domain/bible/citation';
 import type { Side } from '../../../../domain/panes';
 import { reader } from '../../../../state/reader/readerSlice';
 import { useAppDispatch, useAppSelector } from '../../../../state/store';
@@ -41,7 +41,12 @@ export function PaneHeader({ side }: { side: Side }): ReactElement {
       aria-current={active}
       style={[styles.header, active && styles.active]}
     >
-      <PickerButton slim side={side} step="book" text={formatPassage(passage, language)} />
+      <PickerButton
+        slim
+        side={side}
+        step="book"
+        text={(roomy ? formatPassage : formatNarrow)(passage, language)}
+      />
       <View style={layout.fill} />
       {tourStep(-1)}
       {tour && <Label size="small">{`${tour.index + 1} / ${tour.stops.length}`}</Label>}

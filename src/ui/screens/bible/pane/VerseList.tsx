@@ -64,6 +64,10 @@ export function VerseList({ side, content, onScrolled, ref }: VerseListProps): R
       ),
     [rows],
   );
+  const goTo = useCallback(
+    (key: VerseKey) => list.current?.moveTo({ index: indexOf(key), fraction: 0 }),
+    [indexOf],
+  );
   function destination(): Anchor {
     const { top = 0, passage } = store.getState().reader[side] ?? {};
     const showsCard =
@@ -106,16 +110,11 @@ export function VerseList({ side, content, onScrolled, ref }: VerseListProps): R
           {!sameChapter(reading.range.start, reading.range.end) && (
             <Band>{formatPassage(chapterPassage(of.chapter), language)}</Band>
           )}
-          <OutlineCard
-            {...of}
-            side={side}
-            links={reading.links}
-            onGoTo={key => list.current?.moveTo({ index: indexOf(key), fraction: 0 })}
-          />
+          <OutlineCard {...of} side={side} links={reading.links} onGoTo={goTo} />
         </View>
       );
     },
-    [reading, renderVerse, showHeadings, language, side, indexOf],
+    [reading, renderVerse, showHeadings, language, side, goTo],
   );
 
   function showCard(): void {
