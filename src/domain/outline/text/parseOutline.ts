@@ -71,7 +71,10 @@ export function parseOutline(pasted: string, scope: OutlineScope): PastedOutline
   const skipped: PastedOutline['skipped'] = [];
   const lines: (OutlineLine & { line: number; text: string })[] = [];
   let romanSeen = false;
-  const plain = pasted.normalize('NFC').replace(/[\ufeff\u200b]/g, '');
+  const plain = pasted
+    .normalize('NFC')
+    .replace(/[\ufeff\u200b]/g, '')
+    .replace(/\u00a0/g, ' ');
   for (const [index, text] of plain.split(/\r\n|[\n\r\v\u2028\u2029]/).entries()) {
     if (!/[^\s,|]/.test(text)) continue;
     const place = { line: index + 1, text: text.trim() };

@@ -20,7 +20,7 @@ test.each(readJsonLines('test/fixtures/outlines.jsonl'))(
   ({ scope, text, items }) => {
     const windows = `\ufeff${text.replace(/\r?\n/g, '\r\n')}\r\n`;
     const mac = text.replace(/\r?\n/g, '\r').normalize('NFD');
-    for (const saved of [text, windows, mac]) {
+    for (const saved of [text, windows, mac, text.replaceAll(' ', '\u00a0')]) {
       expect(toItems(parseOutline(saved, scopeOf(scope)).points)).toMatchObject(items);
     }
   },
