@@ -80,6 +80,11 @@ test('the rows hold every verse exactly once, whatever matches', () => {
     expect(words.filter(word => word.startsWith('그러'))).toEqual([]);
   });
 
+  test('the title of Psalm 18 pairs with the verse that it repeats', async () => {
+    const [{ a, b }] = (await compare('PSA.18', '2SA.22')).rows;
+    expect([...a, ...b].map(({ key }) => toVerseId(key))).toEqual(['PSA.18.1', '2SA.22.1']);
+  });
+
   test('a side past the limit is refused', async () => {
     expect((await compare('PSA.1-PSA.150', 'JHN.1')).relation).toBe('tooLong');
   });

@@ -25,7 +25,7 @@ export function differencesFrom(
   own: readonly Verse[],
   others: readonly Verse[],
 ): [VerseKey, Difference[]][] {
-  const otherWords = others.flatMap(verse => wordsOf(verse.text));
+  const otherWords = others.flatMap(({ title = '', text }) => wordsOf(`${title} ${text}`));
   const otherRuns = new Set(joinedRuns(otherWords).map(run => run.text));
   return own.map(({ key, text }) => {
     const words = wordsOf(text);

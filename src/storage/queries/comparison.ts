@@ -36,8 +36,12 @@ async function readSide(bible: Bible, { translation, passage }: ComparedSide) {
   return { range, passage, verses, korean: korean ?? verses };
 }
 
-function candidates(side: { verses: Verse[]; korean: Verse[] }): Candidate[] {
-  const texts = new Map(side.korean.map(({ key, text }) => [key, text]));
+/** A Psalm's title can be a verse elsewhere (2 Samuel 22:1), but between Psalms it is only a formula. */
+function candidates(side: { verses: Verse[]; korean: Verse[] }, other: Verse[]): Candidate[] {
+  const withTitles = !other.some(verse => verse.title);
+  const texts = new Map(
+    side.korean.map(({ key, text, title = '' }) => [key, withTitles ? title + text : text]),
+  );
   return side.verses.map(({ key }) => {
     const text = texts.get(key) ?? '';
     return { key, pairs: text === OMITTED_VERSE_TEXT ? [] : syllablePairs(text) };
@@ -55,7 +59,7 @@ export async function loadComparison(
   if (Math.max(a.verses.length, b.verses.length) > MAX_COMPARED_VERSES) {
     return { relation: 'tooLong', matches: [], rows: [], sharedWords: [] };
   }
-  const [ofA, ofB] = [candidates(a), candidates(b)];
+  const [ofA, ofB] = [candidates(a, b.korean), candidates(b, a.korean)];
   const [rarity, ...links] = await Promise.all([
     readRarity(bible, [ofA, ofB]),
     bible.crossReferences(a.range, b.range),

@@ -64,7 +64,6 @@ export function BibleScreen(): ReactElement {
       {!hasKrv && <Band>{t('reader.kjvOnly')}</Band>}
       {paired ? (
         <>
-          {renderBar()}
           <View style={!stacked && layout.row}>
             {(['a', 'b'] as const).map(side => (
               <View key={side} style={!stacked && layout.fill}>
@@ -72,6 +71,7 @@ export function BibleScreen(): ReactElement {
               </View>
             ))}
           </View>
+          {renderBar()}
           {comparison && <PairedVerses comparison={comparison} panes={panes} stacked={stacked} />}
         </>
       ) : (

@@ -60,7 +60,12 @@ export function PairedVerses({ comparison, panes, stacked }: PairedVersesProps):
       >
         {(named || !first) && (
           <Label size="caption" tone="quiet" style={styles.caption}>
-            {first ? formatPassage(versePassage(first.key), language) : absence(row, side)}
+            {first
+              ? formatPassage(
+                  versePassage(first.key, Math.max(...row[side].map(verse => verse.key))),
+                  language,
+                )
+              : absence(row, side)}
           </Label>
         )}
         {row[side].map((verse, index) => (
