@@ -15,6 +15,8 @@ module.exports = {
       },
     ],
   },
-  // uuid ships only as ES modules.
-  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+  // These ship only as ES modules.
+  transformIgnorePatterns: [
+    'node_modules/(?!(uuid|@noble/ciphers|htmlparser2|entities|dom(elementtype|handler|utils|-serializer))/)',
+  ],
 };
