@@ -33,7 +33,11 @@ function namesOf({ code, name, koShort }: Book): string[] {
   const stem = name.ko.replace(/(?<=..)(복음|서)$/, '');
   const korean = [name.ko, koShort, `${name.ko}서`, stem];
   const abbreviations = [3, 4, 5, 6].map(length => english.slice(0, length));
-  return [...korean, english, ...(ALIASES[code]?.split(' ') ?? []), ...abbreviations];
+  const withRomanNumeral = [english, ...abbreviations.slice(1)].map(form =>
+    form.replace(/^\d/, digit => 'i'.repeat(Number(digit))),
+  );
+  const aliases = ALIASES[code]?.split(' ') ?? [];
+  return [...korean, english, ...aliases, ...abbreviations, ...withRomanNumeral];
 }
 
 /** Where books share an abbreviation, the code's owner has it, else the earlier book. */

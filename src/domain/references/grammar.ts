@@ -14,13 +14,16 @@ export type ReferenceProblem =
 export type Parsed =
   { passage: Passage; problem?: never } | { passage?: never; problem: ReferenceProblem };
 
-/** Full-width forms and every kind of dash become ASCII. The length stays, so offsets hold. */
-export const plainSigns = (text: string): string =>
-  text.replace(/[！-～‐-―−∼〜~\u3000\u00a0]/g, sign => {
-    if (/[\u3000\u00a0]/.test(sign)) return ' ';
-    const ascii = sign >= '！' ? String.fromCharCode(sign.charCodeAt(0) - 0xfee0) : '-';
-    return ascii === '~' ? '-' : ascii;
-  });
+const LOOK_ALIKES = /[！-～‐-―−∼〜~˜⁓ㅡ─━∶ː\u3000\u00a0\u2000-\u200b\u202f]/g;
+
+function plainSign(sign: string): string {
+  if (/[\s\u200b]/.test(sign)) return ' ';
+  if ('∶ː'.includes(sign)) return ':';
+  return sign >= '！' && sign !== '～' ? String.fromCharCode(sign.charCodeAt(0) - 0xfee0) : '-';
+}
+
+/** Full-width forms and every dash, colon and space become ASCII. Offsets hold. */
+export const plainSigns = (text: string): string => text.replace(LOOK_ALIKES, plainSign);
 
 /** One end of a range. A bare number takes its meaning from what is around it. */
 export interface Spot {
@@ -37,14 +40,21 @@ export interface Span {
 }
 
 const HALF = String.raw`(?:\s?[상하]반절|[상중하](?![가-힣])|[abc](?![a-z]))?`;
-const ENDS_AS_VERSE = String.raw`(?=${HALF}\s*(?:절|[-,·]\s*\d|\)|$))`;
+const ENDS_AS_VERSE = String.raw`(?=\d+${HALF}\s*(?:[-,·]\s*\d|\)|$))`;
+const CALLED_VERSE = String.raw`(?=\d+${HALF}(?:\s*(?:[-,·과와]|에서|부터)\s*\d+${HALF}){0,8}\s*[절節])`;
+/** On a new line, only 절 tells a chapter's verse from the number of a heading. */
+const TO_VERSE = String.raw`(?:[의,]?\s*(?:제\s*)?${CALLED_VERSE}|[ \t]*(?:제\s*)?${ENDS_AS_VERSE})`;
+/** 요 3;16 is a colon typed without Shift. */
+const COLON = String.raw`(?:\s*:\s*|\.|;(?<=[가-힣] ?\d{1,3};))`;
 const SPOT = new RegExp(
   String.raw`\s*(?:제\s*|(vv?\.?|verses?)\s*)?(\d+)` +
-    String.raw`(?:\s*([장편])(?:\s*(?:제\s*)?(\d+)${ENDS_AS_VERSE})?|(?:\s*:\s*|\.)(\d+))?` +
-    String.raw`${HALF}(\s*절${HALF})?`,
+    String.raw`(?:\s*([장편章篇])(?:${TO_VERSE}(\d+))?|${COLON}(\d+))?` +
+    String.raw`${HALF}(\s*[절節]${HALF})?`,
   'y',
 );
-const THROUGH = /\s*(?:-|부터|에서)/y;
+const THROUGH = /\s*(?:--?|부터|에서)|로(?=\s*\d+\s*절)/y;
+/** A bullet on the next line, or a dash before an aside such as a year. */
+const OTHER_DASH = /[ \t\r]*\n\s*- | +- *\d+[년월일명개번]/y;
 const CLOSING = /\s*까지/y;
 
 export function after(pattern: RegExp, text: string, at: number): number | undefined {
@@ -69,7 +79,8 @@ function readSpot(text: string, at: number): { spot: Spot; next: number } | unde
 export function readSpan(text: string, at: number): Span | undefined {
   const from = readSpot(text, at);
   if (!from) return undefined;
-  const through = after(THROUGH, text, from.next);
+  const isOtherDash = after(OTHER_DASH, text, from.next) !== undefined;
+  const through = isOtherDash ? undefined : after(THROUGH, text, from.next);
   const to = through === undefined ? undefined : readSpot(text, through);
   // "31절에서 3가지를" is no range: after a word, the end must say what it counts.
   const unsaid = to?.spot.unit === 'bare' && !text.slice(from.next, through).includes('-');
