@@ -41,6 +41,12 @@ export const setUp = {
     });
   },
 
+  /** Parses the Kotlin for test/nativeSyntax.test.ts, which says so if it has to skip that. */
+  ktlint() {
+    if (existsSync('out/ktlint/bin/ktlint') || !findProgram('micromamba')) return;
+    run('micromamba create -y -q -p ./out/ktlint --override-channels -c conda-forge ktlint=1.8.0');
+  },
+
   browser() {
     const find = () => findProgram('chromium', 'chromium-browser', 'google-chrome', 'chrome');
     if (environment.CHROMIUM) return;

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { setUp } from './setUp.mjs';
 
 const HERMESC = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform];
 const bundle = platform =>
@@ -30,6 +31,7 @@ async function check([name, command]) {
 }
 
 mkdirSync('out', { recursive: true });
+setUp.ktlint();
 const waiting = Object.entries(SIDE_BY_SIDE);
 await Promise.all(
   Array.from({ length: Math.min(3, availableParallelism()) }, async () => {
