@@ -56,7 +56,7 @@ test('the card is compact, leads to verses, collapses, and opens a section in Co
   await app.tap('묵상 쓰기');
   await app.save();
   await page.getByTestId('section-line').click();
-  await app.tap('단락 메뉴: 성령 안의 자유, 묵상 1');
+  await app.tap('단락 메뉴: 성령 안의 자유, 묵상 1, 자료 0');
   await expect(app.button('로마서 8:12')).toBeVisible();
   await app.tap('비교 창에서 열기');
   await expect(app.title('b')).toContainText('로마서 8:1–17');

@@ -1,4 +1,21 @@
+import { textToHtml } from '../src/domain/richText';
 import { openLibrary } from '../src/storage/openLibrary';
 import { openNodeDatabase } from '../tools/nodeDatabase';
 
-export const emptyLibrary = () => openLibrary(openNodeDatabase(), 'test-device');
+export const emptyLibrary = (now?) => openLibrary(openNodeDatabase(), 'test-device', now);
+
+/** The change that saves a reflection, titled by its id. */
+export const reflection = (id, { bodyText = '', ...fields } = {}) => ({
+  kind: 'reflection',
+  id,
+  fields: {
+    title: id,
+    bodyHtml: textToHtml(bodyText),
+    bodyText,
+    verseIds: ['ROM.8.28'],
+    folderId: null,
+    tagIds: [],
+    createdAt: 1,
+    ...fields,
+  },
+});

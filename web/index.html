@@ -6,6 +6,10 @@
       name="viewport"
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="img-src 'self' blob: data:; font-src 'self' data:; media-src 'none'; frame-src 'none'; object-src 'none'"
+    />
     <meta name="theme-color" content="#ffffff" />
     <link rel="icon" href="./icon.svg" />
     <link rel="manifest" href="./manifest.json" />

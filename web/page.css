@@ -33,3 +33,17 @@ input:focus,
 textarea:focus {
   outline-color: #1a7774;
 }
+.original {
+  flex: 1;
+  overflow: auto;
+  background: #ececec;
+}
+.original > div {
+  aspect-ratio: 1 / 1.414;
+  margin-bottom: 8px;
+  background: #fff;
+}
+.original :is(canvas, img) {
+  display: block;
+  width: 100%;
+}

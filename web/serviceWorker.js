@@ -18,7 +18,8 @@ self.addEventListener('activate', event => {
 });
 
 self.addEventListener('fetch', event => {
-  const wanted = event.request.mode === 'navigate' ? './' : event.request;
-  const cached = caches.match(wanted, { cacheName: CACHE, ignoreVary: true });
+  if (!event.request.url.startsWith(self.registration.scope)) return;
+  const wanted = event.request.url.replace(/\/index\.html\b/, '/');
+  const cached = caches.match(wanted, { cacheName: CACHE, ignoreVary: true, ignoreSearch: true });
   event.respondWith(cached.then(response => response ?? fetch(event.request)));
 });

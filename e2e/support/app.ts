@@ -6,6 +6,7 @@ function drive(page) {
   const named = (role, name, within = page) =>
     within.getByRole(role, { name, exact: typeof name === 'string' }).first();
   const app = {
+    page,
     pane: side => page.getByTestId(`pane-${side}`),
     verse: (id, side = 'a') => app.pane(side).getByTestId(`verse-${id}`),
     title: side => page.getByTestId(`pick-book-${side}`),
@@ -81,28 +82,62 @@ function drive(page) {
       await app.tap('저장');
       await expect(app.button('저장')).toBeHidden();
     },
+    /** Writes a reflection on a verse, by the fields' labels. */
+    async reflect(verse, fields, side = 'a') {
+      await app.verse(verse, side).click();
+      await app.tap('묵상 쓰기');
+      for (const [label, text] of Object.entries(fields)) {
+        await app.field(new RegExp(`^${label}`)).fill(text);
+      }
+      await app.save();
+    },
+    async choose(button, files) {
+      const chooser = page.waitForEvent('filechooser');
+      await app.tap(button);
+      await (await chooser).setFiles(files);
+    },
+    async import(...files) {
+      await app.tab('자료');
+      await app.choose(
+        '가져오기',
+        files.map(([name, bytes]) => ({ name, mimeType: '', buffer: Buffer.from(bytes) })),
+      );
+    },
+    confirm: name => app.tap(name, page.getByRole('alertdialog')),
   };
   return app;
 }
 
+/** Opens the app in a profile. Page errors, and requests to any other address, go into `faults`. */
+async function start(page, addresses, faults) {
+  page.context().on('request', request => {
+    const url = request.url().replace(/^blob:/, '');
+    if (!url.startsWith('data:') && !addresses.some(own => url.startsWith(own))) faults.push(url);
+  });
+  page.on('pageerror', error => faults.push(error.stack));
+  page.on('dialog', dialog => dialog.accept());
+  await page.goto('/');
+  await page.getByTestId('verse-GEN.1.1').waitFor({ timeout: 60_000 });
+  return drive(page);
+}
+
 /** Every test fails on a page error, or on any request that leaves the app's own address. */
 export const test = base.extend({
-  async app({ page, context, baseURL }, use) {
+  async app({ page, baseURL }, use) {
     const faults = [];
-    context.on('request', request => {
-      if (
-        !request
-          .url()
-          .replace(/^blob:/, '')
-          .startsWith(baseURL)
-      )
-        faults.push(request.url());
+    await use(await start(page, [baseURL], faults));
+    expect(faults).toEqual([]);
+  },
+  /** Opens the app in a further browser profile, which may be given a stand-in for Drive. */
+  async device({ browser, baseURL }, use) {
+    const [faults, profiles] = [[], []];
+    await use(async (testDrive?, options?) => {
+      const profile = await browser.newContext(options);
+      profiles.push(profile);
+      if (testDrive) await profile.addInitScript(`window.testDrive = ${JSON.stringify(testDrive)}`);
+      return start(await profile.newPage(), [baseURL, testDrive?.address ?? baseURL], faults);
     });
-    page.on('pageerror', error => faults.push(error.stack));
-    page.on('dialog', dialog => dialog.accept());
-    await page.goto('/');
-    await page.getByTestId('verse-GEN.1.1').waitFor({ timeout: 60_000 });
-    await use(drive(page));
+    for (const profile of profiles) await profile.close();
     expect(faults).toEqual([]);
   },
 });

@@ -11,6 +11,7 @@ import { preferences } from '../platform/preferences';
 import { ServicesContext, type Services } from '../state/services';
 import { restoreSettings } from '../state/settings';
 import { createStore, useSetting, type AppStore } from '../state/store';
+import { SyncErrorToast } from '../ui/bars/SyncBanner';
 import { Action } from '../ui/blocks/Action';
 import { Icon, type IconName } from '../ui/blocks/Icon';
 import { Label } from '../ui/blocks/Label';
@@ -47,6 +48,7 @@ function Workspace(): ReactElement {
   return (
     <PaperProvider theme={paperTheme} settings={paperSettings}>
       <Routes />
+      <SyncErrorToast />
     </PaperProvider>
   );
 }

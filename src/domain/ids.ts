@@ -6,10 +6,12 @@ const NAMESPACE = '6f0c1d5e-8a47-4b1b-9c53-2d7e4a90b3f1';
 
 export const newId = (): string => v4();
 
+/** The same id for the same name, on every device. */
+export const derivedId = (name: string): string => v5(name, NAMESPACE);
+
 // Derived from the passage, so that two devices never make two records for one place.
-export const highlightId = (verse: VerseKey): string =>
-  v5(`highlight/${toVerseId(verse)}`, NAMESPACE);
+export const highlightId = (verse: VerseKey): string => derivedId(`highlight/${toVerseId(verse)}`);
 export const outlineId = ({ book, chapter }: OutlineScope): string =>
-  v5(`outline/${book}/${chapter ?? 'book'}`, NAMESPACE);
+  derivedId(`outline/${book}/${chapter ?? 'book'}`);
 export const summaryId = (book: number, chapter: number): string =>
-  v5(`summary/${book}/${chapter}`, NAMESPACE);
+  derivedId(`summary/${book}/${chapter}`);

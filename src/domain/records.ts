@@ -58,7 +58,20 @@ export interface RecordFields {
   tag: { name: string; mergedInto: string | null };
 }
 
-export type RecordKind = keyof RecordFields;
+export const RECORD_KINDS = [
+  'tag',
+  'folder',
+  'reflection',
+  'summary',
+  'outline',
+  'phraseMemo',
+  'highlight',
+  'bookmark',
+  'material',
+  'materialLink',
+  'materialText',
+] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
 
 /** For each device, how many of its edits a version includes. */
 export type VersionVector = Readonly<Record<string, number>>;
@@ -83,3 +96,12 @@ export type MaterialText = UserRecord<'materialText'>;
 export type MaterialLink = UserRecord<'materialLink'>;
 export type Bookmark = UserRecord<'bookmark'>;
 export type Tag = UserRecord<'tag'>;
+
+export type Content = {
+  [Kind in RecordKind]: { kind: Kind; deleted?: boolean } & RecordFields[Kind];
+}[RecordKind];
+
+/** One state of one record. A deleted one may be a stub, with nothing but its stamp. */
+export type Version = { [Kind in RecordKind]: { kind: Kind } & UserRecord<Kind> }[RecordKind];
+
+export type RecordKey = Pick<Version, 'kind' | 'id'>;

@@ -1,4 +1,8 @@
-import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initSqlite, {
+  type Database,
+  type PreparedStatement,
+  type SAHPoolUtil,
+} from '@sqlite.org/sqlite-wasm';
 import type { Statement } from '../storage/database';
 import type { DatabaseName, DatabaseReply, DatabaseRequest } from './databaseProtocol';
 
@@ -20,6 +24,21 @@ function run(database: Database, { sql, params }: Statement): unknown[] {
   return database.selectObjects(sql, params?.length ? [...params] : undefined);
 }
 
+/** A large transaction repeats a few statements, so each is prepared once. */
+function runAll(database: Database, statements: readonly Statement[]): void {
+  const prepared = new Map<string, PreparedStatement>();
+  try {
+    for (const { sql, params } of statements) {
+      const statement = prepared.get(sql) ?? database.prepare(sql);
+      prepared.set(sql, statement);
+      if (params?.length) statement.bind([...params]);
+      statement.stepReset();
+    }
+  } finally {
+    for (const statement of prepared.values()) statement.finalize();
+  }
+}
+
 async function answer(request: DatabaseRequest): Promise<unknown[]> {
   if (request.action === 'open') {
     const pool = await (await initSqlite()).installOpfsSAHPoolVfs({ name: 'bible-study-notes' });
@@ -29,7 +48,7 @@ async function answer(request: DatabaseRequest): Promise<unknown[]> {
   }
   const database = databases[request.name];
   if (request.action === 'all') return run(database, request.statement);
-  database.transaction(() => request.statements.forEach(statement => run(database, statement)));
+  database.transaction(() => runAll(database, request.statements));
   return [];
 }
 

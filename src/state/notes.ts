@@ -1,31 +1,39 @@
+import { byMember, spellPath, type FolderLabel, type Label } from '../domain/labels';
+import type { UserRecord } from '../domain/records';
+import type { Change, Library } from '../storage/library';
 import {
   countTags,
-  findOrCreate,
-  listNotes,
-  namesake,
-  renameOrMerge,
-  type NamedLabel,
-  type NoteEntry,
+  findOrCreateFolder,
+  findOrCreateTags,
+  readFolders,
+  readTags,
+  tagsAmong,
   type TagCount,
-} from '../storage/queries/notes';
-import type { Change, Library } from '../storage/library';
+} from '../storage/queries/labels';
+import { listItems, type ItemFilter, type ListedItem } from '../storage/queries/notes';
 import { useQuery } from './services';
+import { usePaged, type Paged } from './usePaged';
 
-export { namesake, renameOrMerge, type NoteEntry };
+export { deleteLabel, renameFolder, renameTag } from '../storage/queries/labels';
+export type { ItemFilter, ListedItem, TagCount };
 
-const NOTE_KINDS = ['reflection', 'summary', 'tag', 'folder'] as const;
+const TAGGED = ['reflection', 'summary', 'material'] as const;
 
-export const useNotes = (filter: { folderId?: string; tagId?: string }): NoteEntry[] | undefined =>
-  useQuery(['notes', filter], NOTE_KINDS, ({ library }) => listNotes(library, filter)).data;
+export const useItems = (filter: ItemFilter): Paged<ListedItem> =>
+  usePaged(['items', filter], TAGGED, (library, limit) => listItems(library, filter, limit));
 
-export const useTagCounts = (alongside?: string): TagCount[] | undefined =>
-  useQuery(['tagCounts', alongside], NOTE_KINDS, ({ library }) => countTags(library, alongside))
-    .data;
+export const useTags = (): Label[] | undefined =>
+  useQuery(['tags'], ['tag'], ({ library }) => readTags(library)).data;
 
-export const useLabels = (kind: 'tag' | 'folder'): NamedLabel[] | undefined =>
-  useQuery(['labels', kind], [kind], ({ library }) => library.select(kind, 'ORDER BY name')).data;
+export const useFolders = (): FolderLabel[] | undefined =>
+  useQuery(['folders'], ['folder'], ({ library }) => readFolders(library)).data;
 
-/** Where a note is filed, as its editor holds it: a folder's name, and tag names between commas. */
+export const useTagCounts = (alongside?: Label): TagCount[] | undefined =>
+  useQuery(['tagCounts', alongside], [...TAGGED, 'tag'], ({ library }) =>
+    countTags(library, alongside),
+  ).data;
+
+/** Where an item is filed, as its editor holds it: a folder's path, and tag names between commas. */
 export interface Filing {
   folder: string;
   tags: string;
@@ -36,22 +44,35 @@ interface FiledIn {
   tagIds: string[];
 }
 
-export const tagNames = (tags: string): string[] => tags.split(/[,，、]/);
-
-export async function readFiling(library: Library, note: FiledIn | undefined): Promise<Filing> {
-  const folder = note?.folderId ? await library.get('folder', note.folderId) : undefined;
-  const tags = await Promise.all((note?.tagIds ?? []).map(id => library.get('tag', id)));
-  return { folder: folder?.name ?? '', tags: tags.flatMap(tag => tag?.name ?? []).join(', ') };
+async function readFiling(library: Library, item: Partial<FiledIn> = {}): Promise<Filing> {
+  const folder = byMember(await readFolders(library)).get(item.folderId ?? '');
+  const tags = await tagsAmong(library, item.tagIds ?? []);
+  return { folder: folder ? spellPath(folder) : '', tags: tags.map(tag => tag.name).join(', ') };
 }
 
-/** Saves a note together with whatever folder and tags it is the first to name. */
+/** An item for its editor. A new one has no `item` yet. */
+export const useFiled = <Kind extends (typeof TAGGED)[number]>(
+  kind: Kind,
+  id: string,
+): { item?: UserRecord<Kind>; filing: Filing } | undefined =>
+  useQuery(['filed', kind, id], [kind, 'tag', 'folder'], async ({ library }) => {
+    const item = await library.get(kind, id);
+    return { item, filing: await readFiling(library, item) };
+  }).data;
+
+/** Saves an item together with whatever folder and tags it is the first to name. */
 export async function saveFiled(
   library: Library,
-  filing: Filing,
-  note: (filed: FiledIn) => Change,
+  filing: Partial<Filing>,
+  item: (filed: FiledIn) => Change,
 ): Promise<void> {
-  const folder = await findOrCreate(library, 'folder', [filing.folder]);
-  const tags = await findOrCreate(library, 'tag', tagNames(filing.tags));
-  const filed = note({ folderId: folder.ids[0] ?? null, tagIds: tags.ids });
-  await library.write([...folder.changes, ...tags.changes, filed]);
+  const { folderId, changes: folders } = await findOrCreateFolder(library, filing.folder ?? '');
+  const { tagIds, changes: tags } = await findOrCreateTags(library, filing.tags ?? '');
+  await library.write([...folders, ...tags, item({ folderId, tagIds })]);
 }
+
+export const moveNote = (
+  library: Library,
+  { kind, id }: { kind: 'reflection' | 'summary'; id: string },
+  folderId: string | null,
+): Promise<void> => library.write([{ kind, id, patch: { folderId } } as Change]);

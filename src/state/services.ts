@@ -1,14 +1,18 @@
 import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import useSWR, { useSWRConfig, type SWRResponse } from 'swr';
 import type { RecordKind } from '../domain/records';
+import type { Importer } from '../extraction/importer';
 import type { Bible } from '../storage/bible/bible';
 import type { Library } from '../storage/library';
 import type { Search } from '../storage/search/search';
+import type { Sync } from '../sync/sync';
 
 export interface Services {
   bible: Bible;
   library: Library;
   search: Search;
+  importer: Importer;
+  sync: Sync;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

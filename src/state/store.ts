@@ -1,6 +1,7 @@
 import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { preferences } from '../platform/preferences';
+import { panelSlice, type MaterialsPanel } from './materialsPanel';
 import { readerSlice, type ReaderState } from './reader/readerSlice';
 import { restoreReader, saveReader } from './reader/savedReader';
 import { restoreSettings, settingsSlice, type Settings } from './settings';
@@ -8,6 +9,7 @@ import { restoreSettings, settingsSlice, type Settings } from './settings';
 export interface AppState {
   reader: ReaderState;
   settings: Settings;
+  materialsPanel: MaterialsPanel;
 }
 
 export type AppStore = EnhancedStore<AppState>;
@@ -15,10 +17,15 @@ export type AppStore = EnhancedStore<AppState>;
 /** The store is the one owner of positions and settings; preferences only mirror it. */
 export function createStore(): AppStore {
   const store = configureStore({
-    reducer: { reader: readerSlice.reducer, settings: settingsSlice.reducer },
+    reducer: {
+      reader: readerSlice.reducer,
+      settings: settingsSlice.reducer,
+      materialsPanel: panelSlice.reducer,
+    },
     preloadedState: {
       reader: restoreReader(preferences.read('reader')),
       settings: restoreSettings(preferences.read('settings')),
+      materialsPanel: panelSlice.getInitialState(),
     },
   });
   let saved = store.getState();

@@ -1,27 +1,51 @@
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { wordingOf } from '../domain/conflicts';
+import type { Content } from '../domain/records';
 import { preferences } from '../platform/preferences';
 
 const keyOf = (name: string): string => `draft/${name}`;
+const baseKeyOf = (name: string): string => `draftBase/${name}`;
 
 /** What an editor held when it was last left without saving or discarding. */
 export function useStoredDraft<Value>(name: string, schema: z.ZodType<Value>): Value | undefined {
   return useState(() => schema.safeParse(preferences.read(keyOf(name))).data)[0];
 }
 
-export const dropDraft = (name: string): void => preferences.remove(keyOf(name));
+export function dropDraft(name: string): void {
+  preferences.remove(keyOf(name));
+  preferences.remove(baseKeyOf(name));
+}
 
-/** Keeps a draft at every change. Returns whether there is anything unsaved. */
-export function useKeepDraft<Value>(name: string, value: Value, saved: Value): boolean {
+export interface Editing<Value> {
+  draftName: string;
+  value: Value;
+  saved: Value;
+  /** The stored record that is being edited. */
+  record: Content | undefined;
+}
+
+/**
+ * Keeps a draft at every change. `basedOn` names the words that the writing began from, which for
+ * a draft that came back may be older than the record.
+ */
+export function useKeepDraft<Value>({ draftName, value, saved, record }: Editing<Value>): {
+  unsaved: boolean;
+  basedOn: string;
+} {
+  const [basedOn] = useState(
+    () => z.string().safeParse(preferences.read(baseKeyOf(draftName))).data ?? wordingOf(record),
+  );
   const draft = isEqual(value, saved) ? undefined : JSON.stringify(value);
   useEffect(() => {
     try {
-      if (draft) preferences.write(keyOf(name), JSON.parse(draft));
-      else dropDraft(name);
+      if (!draft) return dropDraft(draftName);
+      preferences.write(baseKeyOf(draftName), basedOn);
+      preferences.write(keyOf(draftName), JSON.parse(draft));
     } catch {
       // Full storage must not take the editor down: its text is still there, and Save says why.
     }
-  }, [name, draft]);
-  return draft !== undefined;
+  }, [draftName, draft, basedOn]);
+  return { unsaved: draft !== undefined, basedOn };
 }

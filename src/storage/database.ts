@@ -7,6 +7,9 @@ export interface Statement {
   params?: readonly SqlValue[];
 }
 
+/** The values of a JSON array, bound as one parameter: `id IN ${LISTED}`. */
+export const LISTED = '(SELECT value FROM json_each(?))';
+
 /** One SQLite file. Calls run in the order made, so a read never sees half a transaction. */
 export interface Database {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;

@@ -1,5 +1,5 @@
-import type { RecordFields, RecordKind, UserRecord } from '../domain/records';
-import type { Database } from './database';
+import type { RecordFields, RecordKey, RecordKind, UserRecord, Version } from '../domain/records';
+import type { Database, Statement } from './database';
 
 /** Creates or replaces one record. */
 export type Save = {
@@ -21,10 +21,15 @@ export interface Removal {
   deleted: true;
 }
 
-export type Change = Save | Patch | Removal;
+export type Change = (Save | Patch | Removal) & {
+  /** The `wordingOf` the record that an editor opened. Other words found there are a conflict. */
+  basedOn?: string;
+};
 
 export interface LibraryEvent {
   kinds: ReadonlySet<RecordKind>;
+  /** Whether it left something to send. */
+  queued: boolean;
 }
 
 /** Everything that the user has written. */
@@ -41,6 +46,20 @@ export interface Library {
   ): Promise<UserRecord<Kind>[]>;
   /** The one write path: records, search index and sync queue change in one transaction. */
   write(changes: readonly Change[]): Promise<void>;
+  /** The records as they stand, deleted ones too, in the order asked. */
+  versions(keys: readonly RecordKey[]): Promise<Version[]>;
+  /** Merges versions from elsewhere, in one transaction with `alongside`. */
+  receive(
+    versions: readonly Version[],
+    options: { queue: boolean; alongside?: readonly Statement[] },
+  ): Promise<void>;
+  /**
+   * Makes the "(conflict)" copies of what lost in `receive`. Apart from it, so that a run of edits
+   * that arrives in many files makes one copy and not one each.
+   */
+  settle(): Promise<void>;
+  /** Reduces the records that were deleted 30 days ago to stubs. */
+  purge(): Promise<void>;
   /** A number that grows with each commit to any of these kinds. */
   revision(kinds: readonly RecordKind[]): number;
   /** Tells of each commit. Returns the function that unsubscribes. */

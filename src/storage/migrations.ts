@@ -40,8 +40,41 @@ const FIRST_SCHEMA = [
   'CREATE TABLE material_file (materialId TEXT PRIMARY KEY, localPath TEXT NOT NULL)',
 ].map(sql => ({ sql }));
 
+const TAGGED = ['reflection', 'summary', 'material'];
+const DELETABLE = [...TAGGED, 'highlight', 'phraseMemo', 'folder', 'outline', 'bookmark', 'tag'];
+
+const SECOND_SCHEMA = [
+  `CREATE TABLE item_tag (tagId TEXT, recordId TEXT, PRIMARY KEY (tagId, recordId)) WITHOUT ROWID`,
+  'CREATE INDEX item_tag_record ON item_tag (recordId)',
+  ...TAGGED.map(
+    kind => `INSERT OR IGNORE INTO item_tag
+             SELECT value, ${kind}.id FROM ${kind}, json_each(tagIds) WHERE deleted = 0`,
+  ),
+  'DROP INDEX reflection_updated',
+  ...['reflection', 'summary'].map(
+    kind => `CREATE INDEX ${kind}_listed ON ${kind} (deleted, updatedAt, folderId, id)`,
+  ),
+  'CREATE TABLE tombstone (kind TEXT, recordId TEXT, since INTEGER, PRIMARY KEY (kind, recordId))',
+  ...DELETABLE.map(
+    kind => `INSERT INTO tombstone SELECT '${kind}', id, updatedAt FROM ${kind} WHERE deleted = 1`,
+  ),
+  `CREATE TABLE rival (
+     kind TEXT, recordId TEXT, versions TEXT, settled INTEGER, PRIMARY KEY (kind, recordId))`,
+  `CREATE TABLE batch (
+     id INTEGER PRIMARY KEY, name TEXT UNIQUE, fullness REAL, stale INTEGER, replacedAt INTEGER)`,
+  `CREATE TABLE batch_record (batch INTEGER, kind TEXT, recordId TEXT, updatedAt INTEGER,
+     deleted INTEGER, PRIMARY KEY (recordId, kind, batch)) WITHOUT ROWID`,
+  'CREATE INDEX batch_record_batch ON batch_record (batch)',
+  'ALTER TABLE material_file ADD COLUMN attempts INTEGER NOT NULL DEFAULT 0',
+  'CREATE TABLE sync_state (salt TEXT, account TEXT, lastSyncAt INTEGER)',
+  'INSERT INTO sync_state (salt) VALUES (hex(randomblob(8)))',
+].map(sql => ({ sql }));
+
 /** Never edit a released migration: add the next one. */
-const MIGRATIONS: readonly (readonly Statement[])[] = [[...FIRST_SCHEMA, ...RECORD_INDEX_SCHEMA]];
+const MIGRATIONS: readonly (readonly Statement[])[] = [
+  [...FIRST_SCHEMA, ...RECORD_INDEX_SCHEMA],
+  SECOND_SCHEMA,
+];
 
 export class NewerDatabaseError extends Error {}
 

@@ -1,32 +1,30 @@
-import type { RecordKind, UserRecord } from '../domain/records';
-import type { Database, SqlValue, Statement } from './database';
-import type { Change, Library, LibraryEvent } from './library';
+import dayjs from 'dayjs';
+import { derivedId } from '../domain/ids';
+import type { RecordKey, RecordKind, UserRecord } from '../domain/records';
+import type { Database, SqlValue } from './database';
+import type { Library, LibraryEvent } from './library';
 import { migrate } from './migrations';
-import { composed, fromRow, storeStatement, type Row } from './records/rows';
-import { relinkStatements } from './records/verseLinks';
-import { reindexStatements } from './search/recordIndex';
+import { Commit } from './records/commit';
+import { fromRow, type Row } from './records/rows';
 
-type Stored = UserRecord<RecordKind>;
+const TOMBSTONE_DAYS = 30;
 
-const live = (record?: Stored): Stored | undefined => (record?.deleted ? undefined : record);
-
-function nextVersion(change: Change, before: Stored | undefined, writer: string): Stored | null {
-  if (!('fields' in change) && !live(before)) return null;
-  const fields = 'fields' in change ? change.fields : 'patch' in change ? change.patch : {};
-  return {
-    ...before,
-    ...composed(fields),
-    id: change.id,
-    deleted: 'deleted' in change,
-    // A wrong clock must not make an edit older than the version that it replaces.
-    updatedAt: Math.max(Date.now(), (before?.updatedAt ?? 0) + 1),
-    vector: { ...before?.vector, [writer]: (before?.vector[writer] ?? 0) + 1 },
-  } as Stored;
+/**
+ * `device` is kept outside the database, and the salt inside it. So neither a database that was
+ * copied to another device nor an emptied one counts its edits under an old name.
+ */
+async function writerName(database: Database, device: string): Promise<string> {
+  const [state] = await database.all<{ salt: string }>('SELECT salt FROM sync_state');
+  return derivedId(`${device}/${state?.salt}`).slice(-12);
 }
 
-/** `writer` names this device in the records' version vectors. */
-export async function openLibrary(database: Database, writer: string): Promise<Library> {
+export async function openLibrary(
+  database: Database,
+  device: string,
+  now: () => number = Date.now,
+): Promise<Library> {
   await migrate(database);
+  const writer = await writerName(database, device);
   const listeners = new Set<(event: LibraryEvent) => void>();
   const commits = new Map<RecordKind, number>();
   let lastWrite: Promise<unknown> = Promise.resolve();
@@ -40,31 +38,24 @@ export async function openLibrary(database: Database, writer: string): Promise<L
     return (await database.all<Row>(sql, params)).map(row => fromRow<Kind>(row));
   }
 
-  async function stored({ kind, id }: Change): Promise<Stored | undefined> {
-    const [row] = await database.all<Row>(`SELECT * FROM ${kind} WHERE id = ?`, [id]);
-    return row && fromRow(row);
+  /** One at a time, since each builds on what it has read. */
+  function inTurn(gather: (commit: Commit) => Promise<void>): Promise<void> {
+    const done = lastWrite.then(async () => {
+      const commit = new Commit(database, writer, now());
+      await gather(commit);
+      const { statements, kinds, queued } = commit;
+      if (statements.length > 0) await database.transact(statements);
+      for (const kind of kinds) commits.set(kind, (commits.get(kind) ?? 0) + 1);
+      if (kinds.size > 0) for (const listener of listeners) listener({ kinds, queued });
+    });
+    lastWrite = done.catch(() => undefined);
+    return done;
   }
 
-  async function commit(changes: readonly Change[]): Promise<void> {
-    const storedVersions = await Promise.all(changes.map(stored));
-    const written = new Map<string, Stored>();
-    const statements = changes.flatMap((change, index): Statement[] => {
-      const { kind, id } = change;
-      const before = written.get(kind + id) ?? storedVersions[index];
-      const after = nextVersion(change, before, writer);
-      if (!after) return [];
-      written.set(kind + id, after);
-      return [
-        storeStatement(kind, after),
-        ...relinkStatements(kind, after),
-        ...reindexStatements(kind, id, live(before), live(after)),
-        { sql: 'INSERT OR IGNORE INTO sync_queue VALUES (?, ?)', params: [kind, id] },
-      ];
-    });
-    await database.transact(statements);
-    const kinds = new Set(changes.map(change => change.kind));
-    for (const kind of kinds) commits.set(kind, (commits.get(kind) ?? 0) + 1);
-    for (const listener of listeners) listener({ kinds });
+  async function load(commit: Commit, from: string, params?: SqlValue[]): Promise<RecordKey[]> {
+    const keys = await database.all<RecordKey>(`SELECT kind, recordId AS id FROM ${from}`, params);
+    await commit.load(keys);
+    return keys;
   }
 
   return {
@@ -72,11 +63,33 @@ export async function openLibrary(database: Database, writer: string): Promise<L
     select,
     revision: kinds => kinds.reduce((sum, kind) => sum + (commits.get(kind) ?? 0), 0),
     get: async (kind, id) => (await select(kind, 'WHERE id = ?', [id]))[0],
-    write(changes) {
-      const done = lastWrite.then(() => commit(changes));
-      lastWrite = done.catch(() => undefined);
-      return done;
+    async versions(keys) {
+      const reading = new Commit(database, writer, now());
+      await reading.load(keys);
+      return keys.flatMap(key => reading.of(key).shown ?? []);
     },
+    write: changes =>
+      inTurn(async commit => {
+        await commit.load(changes);
+        for (const change of changes) await commit.edit(change);
+      }),
+    receive: (versions, { queue, alongside = [] }) =>
+      inTurn(async commit => {
+        await commit.load(versions);
+        for (const version of versions) if (commit.merge(version) && queue) commit.queue(version);
+        commit.statements.push(...alongside);
+      }),
+    settle: () =>
+      inTurn(async commit => {
+        for (const key of await load(commit, 'rival WHERE NOT settled')) await commit.settle(key);
+      }),
+    purge: () =>
+      inTurn(async commit => {
+        const before = dayjs(now()).subtract(TOMBSTONE_DAYS, 'day').valueOf();
+        for (const key of await load(commit, 'tombstone WHERE since <= ?', [before])) {
+          commit.purge(key);
+        }
+      }),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -1,7 +1,7 @@
 import type { Language } from '../language';
 import { formatPassage } from './citation';
 import { rangesOverlap, type Passage } from './passage';
-import type { TranslationId, Verse } from './verse';
+import { rangeOf, type TranslationId, type Verse } from './verse';
 
 export const translationName = (translation: TranslationId, language: Language): string =>
   translation === 'krv' && language === 'ko' ? '개역한글' : translation.toUpperCase();
@@ -12,9 +12,7 @@ export function quotePassage(
   { translation, verses }: { translation: TranslationId; verses: readonly Verse[] },
   language: Language,
 ): string {
-  const quoted = verses.filter(({ key, lastKey }) =>
-    rangesOverlap(passage, { start: key, end: lastKey }),
-  );
+  const quoted = verses.filter(verse => rangesOverlap(passage, rangeOf(verse)));
   const lines = quoted.map(({ label, text }) => (quoted.length > 1 ? `${label} ${text}` : text));
   const citation = `${formatPassage(passage, language)}, ${translationName(translation, language)}`;
   return `${lines.join('\n')}\n(${citation})`;

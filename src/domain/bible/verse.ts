@@ -1,3 +1,4 @@
+import type { VerseRange } from './passage';
 import type { VerseKey } from './verseKey';
 
 export const TRANSLATIONS = ['krv', 'kjv'] as const;
@@ -17,6 +18,8 @@ export interface Verse {
 
 /** Thirteen rows of the 1961 text read only this. They are shown, but never searched or matched. */
 export const OMITTED_VERSE_TEXT = '(없음)';
+
+export const rangeOf = (verse: Verse): VerseRange => ({ start: verse.key, end: verse.lastKey });
 
 export const coversVerse = (verse: Verse, key: VerseKey): boolean =>
   verse.key <= key && key <= verse.lastKey;

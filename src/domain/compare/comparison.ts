@@ -1,5 +1,5 @@
 import { rangesOverlap } from '../bible/passage';
-import type { Verse } from '../bible/verse';
+import { rangeOf } from '../bible/verse';
 import type { VerseKey } from '../bible/verseKey';
 import { otherSide, type Side } from '../panes';
 import type { Match } from './align';
@@ -26,7 +26,6 @@ export interface ReadingPoint {
 
 /** The same verses on both sides, which may be numbered and joined differently. */
 export function matchByKey({ a, b }: PairedRow): Match[] {
-  const rangeOf = (verse: Verse) => ({ start: verse.key, end: verse.lastKey });
   const others = b.map(rangeOf);
   return a
     .map(rangeOf)

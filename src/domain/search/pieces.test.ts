@@ -10,7 +10,7 @@ test('pieces in any order join to the text that was split', () => {
   });
   fc.assert(
     fc.property(text, fc.integer({ min: 1, max: 200 }), (whole, pieceLetters) => {
-      expect(joinMaterialText(splitMaterialText(whole, pieceLetters).reverse())).toBe(whole);
+      expect(joinMaterialText([...splitMaterialText(whole, pieceLetters)].reverse())).toBe(whole);
     }),
     { seed: 7 },
   );

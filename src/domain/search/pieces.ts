@@ -12,32 +12,35 @@ const PIECE_LETTERS = 2000;
 const OVERLAP_LETTERS = LONGEST_WORD + 1;
 
 /** Cuts an NFC text into overlapping pieces, each of which can be indexed without the others. */
-export function splitMaterialText(text: string, pieceLetters = PIECE_LETTERS): TextPiece[] {
-  if (!text) return [];
+export function* splitMaterialText(
+  text: string,
+  pieceLetters = PIECE_LETTERS,
+): Generator<TextPiece> {
   const starts = [0];
-  const ends: number[] = [];
-  let letters = 0;
-  let index = 0;
+  let [pieces, letters, index] = [0, 0, 0];
   for (const character of text) {
     const letter = foldCharacter(character);
     if (letter && letter !== SPACE) {
       if (letters === starts.length * pieceLetters) starts.push(index);
-      if (letters === (ends.length + 1) * pieceLetters + OVERLAP_LETTERS) ends.push(index);
+      if (letters === (pieces + 1) * pieceLetters + OVERLAP_LETTERS) {
+        const offset = starts[pieces++] ?? 0;
+        yield { offset, text: text.slice(offset, index) };
+      }
       letters++;
     }
     index += character.length;
   }
-  return starts
-    .slice(0, ends.length + 1)
-    .map((offset, piece) => ({ offset, text: text.slice(offset, ends[piece]) }));
+  const offset = starts[pieces] ?? 0;
+  if (text) yield { offset, text: text.slice(offset) };
 }
 
-/** The whole text from pieces in any order. Spaces stand for a piece that has yet to arrive. */
-export function joinMaterialText(pieces: readonly TextPiece[]): string {
-  let whole = '';
+/** The text from `from` on, out of pieces in any order. Spaces stand for one yet to arrive. */
+export function joinMaterialText(pieces: readonly TextPiece[], from = 0): string {
+  const parts: string[] = [];
+  let end = from;
   for (const { offset, text } of sortBy(pieces, 'offset')) {
-    whole = whole.padEnd(offset);
-    whole += text.slice(whole.length - offset);
+    parts.push(' '.repeat(Math.max(0, offset - end)), text.slice(Math.max(0, end - offset)));
+    end = Math.max(end, offset + text.length);
   }
-  return whole;
+  return parts.join('');
 }

@@ -34,8 +34,9 @@ export function saveOutline(
   library: Library,
   scope: OutlineScope,
   items: OutlineItem[],
+  basedOn: string,
 ): Promise<void> {
-  const target = { kind: 'outline', id: outlineId(scope) } as const;
+  const target = { kind: 'outline', id: outlineId(scope), basedOn } as const;
   return library.write([
     items.length > 0 ? { ...target, fields: { ...scope, items } } : { ...target, deleted: true },
   ]);

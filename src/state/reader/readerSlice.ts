@@ -34,6 +34,9 @@ export const initialReader: ReaderState = {
   tour: null,
 };
 
+/** A closed second pane answers as the first. */
+export const paneOf = (state: ReaderState, side: Side): Pane => state[side] ?? state.a;
+
 const RECENT_PAIRS = 5;
 const pairId = (pair: Passage[]): string => pair.map(toPassageId).sort().join();
 

@@ -1,28 +1,31 @@
+import isEqual from 'lodash/isEqual';
 import { chapterPassage, type Passage } from '../../domain/bible/passage';
 import type { TranslationId } from '../../domain/bible/verse';
 import type { VerseKey } from '../../domain/bible/verseKey';
 import type { Comparison } from '../../domain/compare/comparison';
 import { rankParallels } from '../../domain/compare/suggestions';
-import { chapterBeside, type Place } from '../../domain/panes';
-import { loadComparison } from '../../storage/queries/comparison';
+import { chapterBeside, type Place, type Side } from '../../domain/panes';
+import { loadComparison, type ComparedSide } from '../../storage/queries/comparison';
 import { useQuery, useServices, type Services } from '../services';
 import { useAppSelector, useAppStore } from '../store';
-import { reader } from './readerSlice';
+import { paneOf, reader } from './readerSlice';
+import { useAvailable } from './useReading';
+
+function useComparedSide(side: Side): ComparedSide {
+  const passage = useAppSelector(state => paneOf(state.reader, side).passage);
+  const asked = useAppSelector(state => paneOf(state.reader, side).translation);
+  return { passage, translation: useAvailable(asked) };
+}
 
 /** How the two panes relate; nothing while that is unwanted or not yet known for this pair. */
 export function useComparison(wanted: boolean): Comparison | undefined {
-  const { translations } = useServices().bible;
-  const pair = useAppSelector(({ reader: { a, b } }) =>
-    b && wanted ? JSON.stringify([a, b].map(pane => [pane.passage, pane.translation])) : '',
-  );
-  const { data } = useQuery(pair ? ['comparison', pair] : null, [], async ({ bible }) => {
-    const [a, b] = (JSON.parse(pair) as [Passage, TranslationId][]).map(([passage, asked]) => ({
-      passage,
-      translation: translations.includes(asked) ? asked : ('kjv' as const),
-    }));
-    return { pair, comparison: a && b && (await loadComparison(bible, a, b)) };
-  });
-  return data?.pair === pair ? data.comparison : undefined;
+  const comparing = useAppSelector(state => state.reader.b !== null) && wanted;
+  const pair = [useComparedSide('a'), useComparedSide('b')] as const;
+  const { data } = useQuery(comparing ? ['comparison', pair] : null, [], async ({ bible }) => ({
+    pair,
+    comparison: await loadComparison(bible, ...pair),
+  }));
+  return comparing && isEqual(data?.pair, pair) ? data?.comparison : undefined;
 }
 
 export interface Suggestion {

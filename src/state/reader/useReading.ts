@@ -10,13 +10,15 @@ import { useQuery, useServices } from '../services';
 
 export type { LinkedNote, Reading };
 
+const LINKED = ['reflection', 'material', 'materialLink'] as const;
+
 /** The translation asked for, or the KJV in a build that has no other. */
 export function useAvailable(translation: TranslationId): TranslationId {
   return useServices().bible.translations.includes(translation) ? translation : 'kjv';
 }
 
 export function useLinkedNotes(book: number): readonly LinkedNote[] {
-  const notes = useQuery(['linkedNotes', book], ['reflection'], ({ library }) =>
+  const notes = useQuery(['linkedNotes', book], LINKED, ({ library }) =>
     linkedNotes(library, bookPassage(book)),
   );
   return notes.data ?? [];
@@ -28,7 +30,7 @@ export function useReading(asked: TranslationId, range: VerseRange | null): Read
   const chapters = range && chapterPassage(range.start, range.end);
   const { data, error } = useQuery(
     chapters && ['reading', translation, chapters.start, chapters.end],
-    ['outline', 'highlight', 'bookmark', 'phraseMemo', 'reflection'],
+    ['outline', 'highlight', 'bookmark', 'phraseMemo', ...LINKED],
     async ({ bible, library }) =>
       chapters ? loadReading(bible, library, translation, chapters) : undefined,
   );

@@ -1,5 +1,16 @@
-import { chapterPassage, rangesOverlap, type Passage } from '../../domain/bible/passage';
-import { OMITTED_VERSE_TEXT, type TranslationId, type Verse } from '../../domain/bible/verse';
+import {
+  chapterPassage,
+  containsVerse,
+  rangesOverlap,
+  type Passage,
+  type VerseRange,
+} from '../../domain/bible/passage';
+import {
+  OMITTED_VERSE_TEXT,
+  rangeOf,
+  type TranslationId,
+  type Verse,
+} from '../../domain/bible/verse';
 import { alignVerses, type Candidate } from '../../domain/compare/align';
 import { matchByKey, MAX_COMPARED_VERSES, type Comparison } from '../../domain/compare/comparison';
 import { pairRows } from '../../domain/compare/rows';
@@ -37,14 +48,21 @@ async function readSide(bible: Bible, { translation, passage }: ComparedSide) {
 }
 
 /** A Psalm's title can be a verse elsewhere (2 Samuel 22:1), but between Psalms it is only a formula. */
-function candidates(side: { verses: Verse[]; korean: Verse[] }, other: Verse[]): Candidate[] {
+function candidates(
+  side: { verses: Verse[]; korean: Verse[] },
+  other: Verse[],
+  within: VerseRange,
+): Candidate[] {
   const withTitles = !other.some(verse => verse.title);
   const texts = new Map(
     side.korean.map(({ key, text, title = '' }) => [key, withTitles ? title + text : text]),
   );
   return side.verses.map(({ key }) => {
     const text = texts.get(key) ?? '';
-    return { key, pairs: text === OMITTED_VERSE_TEXT ? [] : syllablePairs(text) };
+    return {
+      key,
+      pairs: text !== OMITTED_VERSE_TEXT && containsVerse(within, key) ? syllablePairs(text) : [],
+    };
   });
 }
 
@@ -59,24 +77,29 @@ export async function loadComparison(
   if (Math.max(a.verses.length, b.verses.length) > MAX_COMPARED_VERSES) {
     return { relation: 'tooLong', matches: [], rows: [], sharedWords: [] };
   }
-  const [ofA, ofB] = [candidates(a, b.korean), candidates(b, a.korean)];
+  const marked = !a.passage.wholeChapters && !b.passage.wholeChapters;
+  const sameChapter = rangesOverlap(a.range, b.range);
+  // For two passages of one chapter, each verse would otherwise find itself in the other pane.
+  const apart = sameChapter && marked && !rangesOverlap(a.passage, b.passage);
+  const [ofA, ofB] = [
+    candidates(a, b.korean, apart ? a.passage : a.range),
+    candidates(b, a.korean, apart ? b.passage : b.range),
+  ];
   const [rarity, ...links] = await Promise.all([
     readRarity(bible, [ofA, ofB]),
     bible.crossReferences(a.range, b.range),
     bible.crossReferences(b.range, a.range),
   ]);
-  const marked = !a.passage.wholeChapters && !b.passage.wholeChapters;
-  const matches = rangesOverlap(a.range, b.range)
-    ? matchByKey(verses)
-    : alignVerses(ofA, ofB, {
-        rarity,
-        crossReferences: links.flat(),
-        focus: marked ? { a: a.passage, b: b.passage } : undefined,
-      });
+  const matches =
+    sameChapter && !apart
+      ? matchByKey(verses)
+      : alignVerses(ofA, ofB, {
+          rarity,
+          crossReferences: links.flat(),
+          focus: marked ? { a: a.passage, b: b.passage } : undefined,
+        });
   const inPassage = (side: typeof a): Verse[] =>
-    side.verses.filter(({ key, lastKey }) =>
-      rangesOverlap(side.passage, { start: key, end: lastKey }),
-    );
+    side.verses.filter(verse => rangesOverlap(side.passage, rangeOf(verse)));
   const oneLanguage = first.translation === second.translation;
   return {
     relation: !oneLanguage ? 'languagesDiffer' : matches.length > 0 ? 'parallel' : 'unrelated',

@@ -5,8 +5,11 @@ import type { HighlightColor, Outline, PhraseMemo } from '../../domain/records';
 import type { Bible } from '../bible/bible';
 import type { Library } from '../library';
 
-/** A run of verses that a reflection is about. */
+/** A run of verses that a reflection is about, or that a material mentions. */
 export interface LinkedNote extends VerseRange {
+  kind: 'reflection' | 'material';
+  /** Of the mention in the material's text. */
+  offset: number | null;
   id: string;
   title: string;
 }
@@ -28,10 +31,16 @@ const ON_VERSES =
 
 export function linkedNotes(library: Library, { start, end }: VerseRange): Promise<LinkedNote[]> {
   return library.database.all<LinkedNote>(
-    `SELECT id, title, startKey AS start, endKey AS end
-       FROM verse_link JOIN reflection ON id = recordId
-       WHERE kind = 'reflection' AND startKey <= ? AND endKey >= ? ORDER BY startKey`,
-    [end, start],
+    `SELECT kind, id, title, startKey AS start, endKey AS end, NULL AS offset
+     FROM verse_link JOIN reflection ON id = recordId
+     WHERE kind = 'reflection' AND startKey <= ? AND endKey >= ?
+     UNION ALL
+     SELECT 'material', material.id, title, startKey, endKey, iif(source = 'auto', offset, NULL)
+     FROM verse_link JOIN materialLink AS link ON link.id = recordId
+     JOIN material ON material.id = materialId AND material.deleted = 0
+     WHERE kind = 'materialLink' AND startKey <= ? AND endKey >= ?
+     ORDER BY start`,
+    [end, start, end, start],
   );
 }
 

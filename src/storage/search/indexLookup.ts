@@ -46,6 +46,3 @@ export async function lookUp(
   ]);
   return ids;
 }
-
-/** For `IN`: any number of values as one parameter, given as a JSON array. */
-export const LISTED = '(SELECT value FROM json_each(?))';

@@ -5,7 +5,7 @@ import type { Term } from '../../domain/search/query';
 import type { Hit } from '../../domain/search/results';
 import { cutSnippet, markText, type MarkedText } from '../../domain/search/snippet';
 import type { Library } from '../library';
-import { LISTED } from './indexLookup';
+import { LISTED } from '../database';
 import type { FoundDocument } from './recordSearch';
 
 interface PartRow {

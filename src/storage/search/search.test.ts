@@ -47,7 +47,7 @@ const material = (id, title) => ({
   },
 });
 const pieces = (materialId, text, pieceLetters) =>
-  splitMaterialText(text, pieceLetters).map(piece => ({
+  [...splitMaterialText(text, pieceLetters)].map(piece => ({
     kind: 'materialText',
     id: `${materialId}-${piece.offset}`,
     fields: { materialId, ...piece },

@@ -4,8 +4,8 @@ import { toVerseId, type VerseKey } from '../../domain/bible/verseKey';
 import { rankVerses, scoreUnits } from '../../domain/search/ranking';
 import type { ResultGroup } from '../../domain/search/results';
 import { markText } from '../../domain/search/snippet';
-import type { Database } from '../database';
-import { LISTED, lookUp, selectColumns } from './indexLookup';
+import { LISTED, type Database } from '../database';
+import { lookUp, selectColumns } from './indexLookup';
 import { markedTerms, type ExactPlan, type MeaningPlan, type Plan } from './plan';
 
 const VERSES_IN_THE_BIBLE = 31_000;

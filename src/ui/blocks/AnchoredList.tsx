@@ -30,7 +30,9 @@ interface AnchoredListProps<Row> {
   /** The height of whatever lies over the list's top edge. */
   topInset?: number;
   /** `distance` is how far the user scrolled, and absent when the list was moved for them. */
-  onMove: (anchor: Anchor, distance?: number) => void;
+  onMove?: (anchor: Anchor, distance?: number) => void;
+  /** For rows that hold no control, which a keyboard could not scroll otherwise. */
+  focusable?: boolean;
   ref?: Ref<AnchoredListHandle>;
 }
 
@@ -75,7 +77,7 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
   function moveTo(anchor: Anchor): void {
     place.anchor = anchor;
     hold();
-    onMove(anchor);
+    onMove?.(anchor);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -91,7 +93,7 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
     if (resized || Math.abs(distance) < 1) return;
     place.offset = offset;
     place.anchor = anchorAt(offset);
-    onMove(place.anchor, distance);
+    onMove?.(place.anchor, distance);
   }
 
   useImperativeHandle(ref, () => ({
@@ -117,6 +119,7 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
         ref={list}
         data={rows}
         renderItem={renderItem}
+        tabIndex={props.focusable ? 0 : undefined}
         drawDistance={200}
         overrideProps={FIRST_BATCH}
         maintainVisibleContentPosition={NO_NATIVE_ANCHORING}

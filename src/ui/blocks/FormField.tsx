@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cleanText, countCharacters } from '../../domain/text';
 import { color, layout, space } from '../theme/tokens';
@@ -19,17 +19,14 @@ interface FormFieldProps {
   limit?: number;
   problem?: string | false;
   multiline?: boolean;
+  autoFocus?: boolean;
+  onSubmit?: () => void;
+  beside?: ReactNode;
 }
 
 /** A labelled field. A limit is counted and reported, but never cuts what is typed. */
-export function FormField({
-  label,
-  text,
-  onChange,
-  limit,
-  problem,
-  multiline,
-}: FormFieldProps): ReactElement {
+export function FormField(props: FormFieldProps): ReactElement {
+  const { label, text, onChange, limit, problem, multiline } = props;
   return (
     <View style={{ gap: space.xs }}>
       <View style={layout.row}>
@@ -43,19 +40,24 @@ export function FormField({
           >{`${countCharacters(cleanText(text))} / ${limit}`}</Label>
         )}
       </View>
-      <TextField
-        label={label}
-        defaultValue={text}
-        multiline={multiline}
-        style={[styles.box, multiline && styles.tall]}
-        onChangeText={onChange}
-      />
+      <View style={layout.row}>
+        <TextField
+          autoFocus={props.autoFocus}
+          onSubmitEditing={props.onSubmit}
+          label={label}
+          defaultValue={text}
+          multiline={multiline}
+          style={[styles.box, multiline && styles.tall]}
+          onChangeText={onChange}
+        />
+        {props.beside}
+      </View>
       <Problem text={(limit ? lengthProblem(text, limit) : undefined) ?? problem} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { borderWidth: 1, borderColor: color.rule, borderRadius: 6, padding: space.s },
+  box: { flex: 1, borderWidth: 1, borderColor: color.rule, borderRadius: 6, padding: space.s },
   tall: { minHeight: 200, textAlignVertical: 'top' },
 });

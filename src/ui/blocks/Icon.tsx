@@ -8,6 +8,12 @@ import { Tap, type TapProps } from './Tap';
 
 export type IconName = MaterialDesignIconsIconName;
 
+export const KIND_ICONS = {
+  reflection: 'note-text-outline',
+  summary: 'text-box-outline',
+  material: 'file-document-outline',
+} as const;
+
 interface IconProps {
   icon: IconName;
   size?: number;

@@ -17,19 +17,29 @@ export function Band({ children }: { children: string }): ReactElement {
 interface ListRowProps extends TapProps {
   title: string;
   detail?: ReactNode;
+  detailLines?: number;
+  /** Beside the row. */
   note?: string;
+  /** Under it. */
+  footnote?: string;
   icon?: IconName;
 }
 
-export function ListRow({ title, detail, note, icon, ...tap }: ListRowProps): ReactElement {
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, detail, detailLines = 3, note, footnote, icon, ...tap } = props;
   return (
     <Tap {...tap} style={[layout.row, layout.divided, styles.row, tap.style]}>
       {icon && <Icon icon={icon} />}
       <View style={layout.fill}>
         <Label bold={Boolean(detail)}>{title}</Label>
         {Boolean(detail) && (
-          <Label size="small" tone="preview" numberOfLines={3}>
+          <Label size="small" tone="preview" numberOfLines={detailLines}>
             {detail}
+          </Label>
+        )}
+        {footnote !== undefined && (
+          <Label size="caption" tone="quiet">
+            {footnote}
           </Label>
         )}
       </View>
@@ -41,6 +51,26 @@ export function ListRow({ title, detail, note, icon, ...tap }: ListRowProps): Re
     </Tap>
   );
 }
+
+/** Buttons beside a row and not inside it, since a button cannot hold another. */
+export const RowWithActions = (props: {
+  actions: ReactNode;
+  children: ReactNode;
+}): ReactElement => (
+  <View style={{ flexDirection: 'row' }}>
+    <View style={layout.fill}>{props.children}</View>
+    <View style={[layout.row, layout.divided]}>{props.actions}</View>
+  </View>
+);
+
+export const FactRow = (props: { name: string; value: string; testID?: string }): ReactElement => (
+  <View style={[layout.row, layout.divided, styles.row]}>
+    <Label style={layout.fill}>{props.name}</Label>
+    <Label testID={props.testID} tone="quiet">
+      {props.value}
+    </Label>
+  </View>
+);
 
 export function EmptyState(props: { text: string; children?: ReactNode }): ReactElement {
   return (

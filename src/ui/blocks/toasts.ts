@@ -4,6 +4,9 @@ import { copyText } from '../../platform/clipboard';
 
 export const notify = (text: string): void => Toast.show({ type: 'notice', text1: text });
 
+export const describeFailure = (error: unknown): string =>
+  i18next.t('common.failed', { cause: error instanceof Error ? error.message : error });
+
 /** Says why an action failed. Resolves to whether it succeeded. */
 export async function attempt(action: Promise<unknown>, success?: string): Promise<boolean> {
   try {
@@ -11,7 +14,7 @@ export async function attempt(action: Promise<unknown>, success?: string): Promi
     if (success) notify(success);
     return true;
   } catch (error) {
-    notify(i18next.t('common.failed', { cause: error instanceof Error ? error.message : error }));
+    notify(describeFailure(error));
     return false;
   }
 }

@@ -2,30 +2,33 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardUnload } from '../../platform/unload';
-import { dropDraft, useKeepDraft } from '../../state/useDraft';
+import { dropDraft, useKeepDraft, type Editing } from '../../state/useDraft';
 import { useRoutes } from '../routes/params';
 import { Confirm } from '../sheets/Confirm';
 import { attempt } from './toasts';
 
+/** `basedOn` goes into the change, so that words that arrived meanwhile are kept. */
+type Write = (basedOn: string) => Promise<unknown>;
+
 interface EditorExit {
   /** Closes the editor once the write has committed. A refused write leaves it as it is. */
-  finish: (write: () => Promise<unknown>) => void;
+  finish: (write: Write) => void;
   /** Asks first, then writes. */
-  remove: (write: () => Promise<unknown>) => void;
+  remove: (write: Write) => void;
   dialog: ReactElement | null;
 }
 
 /** Keeps an editor's draft, and asks before any way out that would lose it. */
-export function useEditorExit<Value>(draftName: string, value: Value, saved: Value): EditorExit {
+export function useEditorExit<Value>(editing: Editing<Value>): EditorExit {
   const { t } = useTranslation();
   const routes = useRoutes();
-  const unsaved = useKeepDraft(draftName, value, saved);
+  const { unsaved, basedOn } = useKeepDraft(editing);
   const [question, setQuestion] = useState<{ kind: 'discard' | 'delete'; confirm: () => void }>();
   const stage = useRef<'editing' | 'writing' | 'done'>('editing');
 
   function leave(action?: NavigationAction): void {
     stage.current = 'done';
-    dropDraft(draftName);
+    dropDraft(editing.draftName);
     if (action) routes.dispatch(action);
     else routes.goBack();
   }
@@ -35,10 +38,10 @@ export function useEditorExit<Value>(draftName: string, value: Value, saved: Val
   });
   useEffect(() => (unsaved ? guardUnload() : undefined), [unsaved]);
 
-  function finish(write: () => Promise<unknown>): void {
+  function finish(write: Write): void {
     if (stage.current !== 'editing') return;
     stage.current = 'writing';
-    void attempt(write(), t('common.saved')).then(committed => {
+    void attempt(write(basedOn), t('common.saved')).then(committed => {
       if (committed) leave();
       else stage.current = 'editing';
     });

@@ -5,10 +5,12 @@ import type { Language } from '../../domain/language';
 import { common } from './common';
 import { compare } from './compare';
 import { library } from './library';
+import { materials } from './materials';
 import { outlines } from './outlines';
 import { reader } from './reader';
+import { sync } from './sync';
 
-const groups = { common, reader, compare, outlines, library };
+const groups = { common, reader, compare, outlines, library, materials, sync };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

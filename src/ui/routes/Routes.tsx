@@ -19,13 +19,17 @@ import { notify } from '../blocks/toasts';
 import { BibleScreen } from '../screens/bible/BibleScreen';
 import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
 import { BookOutlineScreen } from '../screens/bookOutline/BookOutlineScreen';
+import { MaterialScreen } from '../screens/materials/MaterialScreen';
 import { MaterialsScreen } from '../screens/materials/MaterialsScreen';
 import { NotesScreen } from '../screens/notes/NotesScreen';
 import { OutlineEditorScreen } from '../screens/outlineEditor/OutlineEditorScreen';
 import { PickerScreen } from '../screens/picker/PickerScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TagScreen, TagsScreen } from '../screens/tags/TagsScreen';
+import { TagScreen } from '../screens/tags/TagScreen';
+import { TagsScreen } from '../screens/tags/TagsScreen';
+import { MaterialDetailsScreen } from '../screens/writing/MaterialDetailsScreen';
 import { MemoScreen } from '../screens/writing/MemoScreen';
 import { ReflectionScreen } from '../screens/writing/ReflectionScreen';
 import { SummaryScreen } from '../screens/writing/SummaryScreen';
@@ -75,6 +79,9 @@ export function Routes(): ReactElement {
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Memo" component={MemoScreen} />
         <Stack.Screen name="Tag" component={TagScreen} />
+        <Stack.Screen name="Material" component={MaterialScreen} />
+        <Stack.Screen name="MaterialDetails" component={MaterialDetailsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -1,9 +1,9 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useIsFocused, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { Passage } from '../../domain/bible/passage';
 import type { VerseKey } from '../../domain/bible/verseKey';
 import type { OutlineScope } from '../../domain/outline/scope';
@@ -22,6 +22,10 @@ export type StackParams = {
   Summary: { chapter: VerseKey };
   Memo: { verse: VerseKey; id?: string };
   Tag: { id: string };
+  /** `at` is a stretch of its text; without an end, the sentence there. */
+  Material: { id: string; at?: { start: number; end?: number } };
+  MaterialDetails: { id: string };
+  About: undefined;
   Bookmarks: undefined;
   Settings: undefined;
 };
@@ -29,6 +33,14 @@ export type StackParams = {
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 export const useRoutes = (): NativeStackNavigationProp<StackParams> => useNavigation();
+
+/** Closes a screen whose subject was deleted, here or on another device. */
+export function useLeaveWhen(gone: boolean): void {
+  const [routes, focused] = [useRoutes(), useIsFocused()];
+  useEffect(() => {
+    if (gone && focused) routes.goBack();
+  }, [gone, focused, routes]);
+}
 
 /** Shows a passage in the reader, by default in the active pane. */
 export function useOpenPassage(): (passage: Passage, side?: Side) => void {

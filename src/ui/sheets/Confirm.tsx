@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { Action } from '../blocks/Action';
 import { Label } from '../blocks/Label';
+import { attempt } from '../blocks/toasts';
 import { layout } from '../theme/tokens';
 
 interface ConfirmProps {
@@ -24,21 +26,39 @@ export function Confirm(props: ConfirmProps): ReactElement {
         onDismiss={props.onCancel}
         style={{ width: 340, maxWidth: '92%', alignSelf: 'center' }}
       >
-        <Dialog.Content style={{ gap: layout.padded.gap }}>
-          <Label role="alert">{props.question}</Label>
-          {props.children}
-        </Dialog.Content>
-        <Dialog.Actions>
-          <Action onPress={props.onCancel}>
-            {t(props.action ? 'common.cancel' : 'common.close')}
-          </Action>
-          {props.action !== undefined && (
-            <Action mode="contained" onPress={props.onConfirm}>
-              {props.action}
+        <View role="alertdialog" aria-label={props.question} aria-modal>
+          <Dialog.Content style={{ gap: layout.padded.gap }}>
+            <Label role="alert">{props.question}</Label>
+            {props.children}
+          </Dialog.Content>
+          <Dialog.Actions>
+            <Action onPress={props.onCancel}>
+              {t(props.action ? 'common.cancel' : 'common.close')}
             </Action>
-          )}
-        </Dialog.Actions>
+            {props.action !== undefined && (
+              <Action mode="contained" onPress={props.onConfirm}>
+                {props.action}
+              </Action>
+            )}
+          </Dialog.Actions>
+        </View>
       </Dialog>
     </Portal>
+  );
+}
+
+export function ConfirmDelete(props: {
+  question?: string;
+  remove: () => Promise<void>;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Confirm
+      question={props.question ?? t('common.deleteQuestion')}
+      action={t('common.delete')}
+      onCancel={props.onClose}
+      onConfirm={() => void attempt(props.remove()).then(done => done && props.onClose())}
+    />
   );
 }

@@ -17,6 +17,7 @@ import { PairedVerses } from './compare/PairedVerses';
 import { PaneHeader } from './compare/PaneHeader';
 import { RelationNotes } from './compare/RelationNotes';
 import { useRelation } from './compare/useRelation';
+import { MaterialsPanel } from './materials/MaterialsPanel';
 import { usePaneContent } from './pane/usePaneContent';
 import { Panes } from './Panes';
 import { VerseSheet } from './verseSheet/VerseSheet';
@@ -60,30 +61,36 @@ export function BibleScreen(): ReactElement {
   const reading = chosen && panes[chosen.side].reading;
 
   return (
-    <SafeAreaView style={layout.page} edges={['top', 'left', 'right']}>
-      {!hasKrv && <Band>{t('reader.kjvOnly')}</Band>}
-      {paired ? (
-        <>
-          <View style={!stacked && layout.row}>
-            {(['a', 'b'] as const).map(side => (
-              <View key={side} style={!stacked && layout.fill}>
-                <PaneHeader side={side} />
-              </View>
-            ))}
-          </View>
-          {renderBar()}
-          {comparison && <PairedVerses comparison={comparison} panes={panes} stacked={stacked} />}
-        </>
-      ) : (
-        <Panes
-          panes={panes}
-          comparing={comparing}
-          stacked={stacked}
-          linkedRows={settings.linkScrolling ? comparison?.rows : undefined}
-          renderBar={renderBar}
-        />
-      )}
-      {wide && settings.markDifferences && comparison?.relation === 'parallel' && <Legend />}
+    <SafeAreaView
+      style={[layout.page, wide && { flexDirection: 'row' }]}
+      edges={['top', 'left', 'right']}
+    >
+      <View style={layout.fill}>
+        {!hasKrv && <Band>{t('reader.kjvOnly')}</Band>}
+        {paired ? (
+          <>
+            <View style={!stacked && layout.row}>
+              {(['a', 'b'] as const).map(side => (
+                <View key={side} style={!stacked && layout.fill}>
+                  <PaneHeader side={side} />
+                </View>
+              ))}
+            </View>
+            {renderBar()}
+            {comparison && <PairedVerses comparison={comparison} panes={panes} stacked={stacked} />}
+          </>
+        ) : (
+          <Panes
+            panes={panes}
+            comparing={comparing}
+            stacked={stacked}
+            linkedRows={settings.linkScrolling ? comparison?.rows : undefined}
+            renderBar={renderBar}
+          />
+        )}
+        {wide && settings.markDifferences && comparison?.relation === 'parallel' && <Legend />}
+      </View>
+      <MaterialsPanel wide={wide} />
       {chosen && reading && (
         <VerseSheet {...chosen} reading={reading} onClose={() => setChosen(undefined)} />
       )}

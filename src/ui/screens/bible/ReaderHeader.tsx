@@ -5,8 +5,9 @@ import { bookName, formatNumbers } from '../../../domain/bible/citation';
 import { chapterPassage } from '../../../domain/bible/passage';
 import { bookOf, chapterStart } from '../../../domain/bible/verseKey';
 import { chapterScope } from '../../../domain/outline/scope';
+import { setPanel } from '../../../state/materialsPanel';
 import { useStartComparing } from '../../../state/reader/useComparison';
-import { useAppSelector } from '../../../state/store';
+import { useAppDispatch, useAppSelector } from '../../../state/store';
 import { ToolStrip } from '../../bars/ToolStrip';
 import { attempt } from '../../blocks/toasts';
 import { useLanguage } from '../../messages/i18n';
@@ -21,6 +22,7 @@ export function ReaderHeader(): ReactElement {
   const { t } = useTranslation();
   const [language, routes, startComparing] = [useLanguage(), useRoutes(), useStartComparing()];
   const chapter = useAppSelector(state => chapterStart(state.reader.a.top));
+  const dispatch = useAppDispatch();
   const scope = chapterScope(chapter);
   return (
     <View>
@@ -43,6 +45,7 @@ export function ReaderHeader(): ReactElement {
             onPress: () => routes.navigate('OutlineEditor', { scope }),
           },
           { label: t('reader.summary'), onPress: () => routes.navigate('Summary', { chapter }) },
+          { label: t('common.Materials'), onPress: () => dispatch(setPanel({ listing: true })) },
         ]}
       />
     </View>

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatPassage } from '../../../domain/bible/citation';
 import { chapterPassage, versePassage } from '../../../domain/bible/passage';
 import { fromVerseId } from '../../../domain/bible/verseKey';
@@ -9,11 +8,10 @@ import type { Bookmark } from '../../../domain/records';
 import { LENGTH_LIMITS } from '../../../domain/text';
 import { useQuery, useServices } from '../../../state/services';
 import { Screen } from '../../bars/Screen';
-import { EmptyState, ListRow } from '../../blocks/lists';
+import { EmptyState, ListRow, RowWithActions } from '../../blocks/lists';
 import { NameActions } from '../../blocks/NameActions';
 import { useLanguage } from '../../messages/i18n';
 import { useOpenPassage } from '../../routes/params';
-import { layout } from '../../theme/tokens';
 
 export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,21 +28,22 @@ export function BookmarksScreen(): ReactElement {
     const passage = (wholeChapter ? chapterPassage : versePassage)(fromVerseId(verseId));
     const citation = formatPassage(passage, language);
     return (
-      <View style={layout.row}>
+      <RowWithActions
+        actions={
+          <NameActions
+            name={label}
+            limit={LENGTH_LIMITS.bookmarkLabel}
+            rename={name => library.write([{ kind: 'bookmark', id, patch: { label: name } }])}
+            remove={() => library.write([{ kind: 'bookmark', id, deleted: true }])}
+          />
+        }
+      >
         <ListRow
-          style={layout.fill}
           title={label}
           detail={label !== citation && citation}
           onPress={() => openPassage(passage)}
         />
-        <NameActions
-          name={label}
-          limit={LENGTH_LIMITS.bookmarkLabel}
-          rename={name => library.write([{ kind: 'bookmark', id, patch: { label: name } }])}
-          remove={() => library.write([{ kind: 'bookmark', id, deleted: true }])}
-          removeQuestion={t('common.deleteQuestion')}
-        />
-      </View>
+      </RowWithActions>
     );
   }
   return (

@@ -55,7 +55,12 @@ function OutlineEditor(
   const { session, update, edit } = editor;
   const { present, past, future } = session.history;
   const points = useMemo(() => numberPoints(present, language), [present, language]);
-  const exit = useEditorExit(editor.draftName, present, editor.saved);
+  const exit = useEditorExit({
+    draftName: editor.draftName,
+    value: present,
+    saved: editor.saved,
+    record: items.length > 0 ? { kind: 'outline', ...scope, items } : undefined,
+  });
   const verses = useReading('krv', scopePassage(scope))?.verses ?? NO_VERSES;
   const texts = useMemo(() => new Map(verses.map(({ key, text }) => [key, text])), [verses]);
   const [overlay, setOverlay] = useState<Overlay>();
@@ -77,13 +82,14 @@ function OutlineEditor(
     written ? setOverlay({ kind: 'replace', points: fresh }) : replaceWith(fresh);
   const suggest = async (): Promise<void> =>
     offer(suggestPoints(await bible.sections(scopePassage(scope)), scope));
-  const removeOutline = (): void => exit.remove(() => saveOutline(library, scope, []));
+  const removeOutline = (): void =>
+    exit.remove(basedOn => saveOutline(library, scope, [], basedOn));
   function save(): void {
     const refused = present.find(point => headingProblem(point.heading));
     setChecking(Boolean(refused));
     if (refused) update(now => ({ ...now, selected: refused.id }));
     else if (present.length === 0) removeOutline();
-    else exit.finish(() => saveOutline(library, scope, toItems(present)));
+    else exit.finish(basedOn => saveOutline(library, scope, toItems(present), basedOn));
   }
 
   const fromChapters: MenuItem = {

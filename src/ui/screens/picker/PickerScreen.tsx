@@ -13,6 +13,7 @@ import { bookOf, chapterStart } from '../../../domain/bible/verseKey';
 import { numberPoints, toPoints } from '../../../domain/outline/points';
 import { matchBooks } from '../../../domain/references/bookNames';
 import { typedBookName } from '../../../domain/references/parseReference';
+import { paneOf } from '../../../state/reader/readerSlice';
 import { useBookOutlines, useOutlinedBooks } from '../../../state/outlines/outlines';
 import { useAppSelector } from '../../../state/store';
 import { Screen } from '../../bars/Screen';
@@ -83,7 +84,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
   const { side } = route.params;
   const { t } = useTranslation();
   const [language, openPassage] = [useLanguage(), useOpenPassage()];
-  const top = useAppSelector(state => (state.reader[side] ?? state.reader.a).top);
+  const top = useAppSelector(state => paneOf(state.reader, side).top);
   const comparing = useAppSelector(state => state.reader.b !== null);
   const [step, setStep] = useState(route.params.step);
   const [book, setBook] = useState(bookOf(top));

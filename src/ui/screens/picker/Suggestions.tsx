@@ -5,7 +5,7 @@ import { formatNumbers, formatPassage } from '../../../domain/bible/citation';
 import type { Passage } from '../../../domain/bible/passage';
 import { translationName } from '../../../domain/bible/quotation';
 import { otherSide, type Side } from '../../../domain/panes';
-import { reader } from '../../../state/reader/readerSlice';
+import { paneOf, reader } from '../../../state/reader/readerSlice';
 import { suggestionsFor } from '../../../state/reader/useComparison';
 import { useQuery } from '../../../state/services';
 import { useAppDispatch, useAppSelector } from '../../../state/store';
@@ -16,7 +16,7 @@ import { useLanguage } from '../../messages/i18n';
 export function Suggestions({ side, onDone }: { side: Side; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
   const [dispatch, language] = [useAppDispatch(), useLanguage()];
-  const other = useAppSelector(state => state.reader[otherSide(side)] ?? state.reader.a);
+  const other = useAppSelector(state => paneOf(state.reader, otherSide(side)));
   const recent = useAppSelector(state => state.reader.recentPairs);
   const { data } = useQuery(
     ['suggestions', other.passage, other.translation, other.top],

@@ -6,19 +6,23 @@ import { chapterPassage, versePassage } from '../../../domain/bible/passage';
 import { verseKey } from '../../../domain/bible/verseKey';
 import type { Hit } from '../../../domain/search/results';
 import type { MarkedText } from '../../../domain/search/snippet';
-import { Label } from '../../blocks/Label';
+import { SelectableText } from '../../../platform/SelectableText';
 import { ListRow } from '../../blocks/lists';
 import { copy } from '../../blocks/toasts';
 import { markStyles } from '../../blocks/VerseRow';
 import { useLanguage } from '../../messages/i18n';
 import { useOpenPassage, useRoutes } from '../../routes/params';
 import { Confirm } from '../../sheets/Confirm';
+import { color, FONT } from '../../theme/tokens';
 
 const plain = (runs: MarkedText): string => runs.map(run => run.text).join('');
 
-function useTarget(hit: Hit): { title: string; open?: () => void } {
+function useTarget(hit: Hit): { title: string; open: () => void } {
   const [language, openPassage, routes] = [useLanguage(), useOpenPassage(), useRoutes()];
-  if (hit.kind === 'material') return { title: plain(hit.title) };
+  if (hit.kind === 'material') {
+    const open = (): void => routes.navigate('Material', { id: hit.id, at: hit.match });
+    return { title: plain(hit.title), open };
+  }
   if (hit.kind === 'reflection') {
     return { title: plain(hit.title), open: () => routes.navigate('Reflection', { id: hit.id }) };
   }
@@ -60,7 +64,9 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
           onCancel={() => setSelecting(false)}
           onConfirm={() => (setSelecting(false), copy(`${plain(hit.snippet)}\n(${title})`))}
         >
-          <Label selectable>{plain(hit.snippet)}</Label>
+          <SelectableText style={{ fontFamily: FONT, fontSize: 16, color: color.text }}>
+            {plain(hit.snippet)}
+          </SelectableText>
         </Confirm>
       )}
     </>

@@ -6,16 +6,18 @@ import { useAppDispatch, useAppSelector } from '../../../state/store';
 import { Screen } from '../../bars/Screen';
 import { IconButton } from '../../blocks/Icon';
 import { Label } from '../../blocks/Label';
-import { Band } from '../../blocks/lists';
+import { Band, ListRow } from '../../blocks/lists';
 import { ChipRow, ToggleChip } from '../../blocks/ToggleChip';
+import { useRoutes } from '../../routes/params';
 import { layout, READING_LINE_HEIGHT } from '../../theme/tokens';
-import hanjaNotice from './hanjaNotice.json';
+import { BackupRows } from './BackupRows';
+import { SyncRows } from './SyncRows';
 
 const SIZE_STEP = 2;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const [dispatch, routes] = [useAppDispatch(), useRoutes()];
   const { textSize, stackPanes, language } = useAppSelector(state => state.settings);
   const set = (change: Partial<Settings>) => () => void dispatch(changeSettings(change));
   const languages = [
@@ -26,6 +28,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('library.settings')}>
       <ScrollView>
+        <SyncRows />
         <Band>{t('library.textSize')}</Band>
         <View style={[layout.row, layout.padded]}>
           <IconButton
@@ -66,21 +69,13 @@ export function SettingsScreen(): ReactElement {
             />
           ))}
         </ChipRow>
-        <Band>{t('library.storage')}</Band>
-        <Label size="small" style={layout.padded}>
-          {t('library.localOnly')}
-        </Label>
-        <Band>{t('library.about')}</Band>
-        <View style={layout.padded}>
-          {(['creditText', 'creditLinks', 'creditFonts', 'creditHanja'] as const).map(credit => (
-            <Label key={credit} size="small">
-              {t(`library.${credit}`)}
-            </Label>
-          ))}
-          <Label size="caption" tone="quiet">
-            {hanjaNotice}
-          </Label>
-        </View>
+        <BackupRows />
+        <Band>{t('common.appName')}</Band>
+        <ListRow
+          icon="information-outline"
+          title={t('library.about')}
+          onPress={() => routes.navigate('About')}
+        />
       </ScrollView>
     </Screen>
   );

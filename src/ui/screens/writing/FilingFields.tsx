@@ -1,40 +1,69 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
+import { foldName, folderNames, spellPath, tagNames } from '../../../domain/labels';
 import { LENGTH_LIMITS } from '../../../domain/text';
-import { tagNames, type Filing } from '../../../state/notes';
+import type { Filing } from '../../../state/notes';
 import { FormField, lengthProblem } from '../../blocks/FormField';
+import { IconButton } from '../../blocks/Icon';
+import { TagChips } from '../../blocks/TagChips';
+import { FolderSheet } from '../../sheets/FolderSheet';
 
-export const filedText = z.object({ body: z.string(), folder: z.string(), tags: z.string() });
+export const filing = z.object({ folder: z.string(), tags: z.string() });
 
-const tagProblem = (tags: string): string | undefined =>
-  tagNames(tags)
-    .map(name => lengthProblem(name, LENGTH_LIMITS.tagName))
-    .find(Boolean);
+const firstProblem = (names: string[], limit: number): string | undefined =>
+  names.map(name => lengthProblem(name, limit)).find(Boolean);
+const tagProblem = (tags: string) => firstProblem(tagNames(tags), LENGTH_LIMITS.tagName);
+const folderProblem = (path: string) => firstProblem(folderNames(path), LENGTH_LIMITS.folderName);
 
-export const isValidFiling = ({ folder, tags }: Filing): boolean =>
-  !lengthProblem(folder, LENGTH_LIMITS.folderName) && !tagProblem(tags);
+export const isValidFiling = ({ folder = '', tags = '' }: Partial<Filing>): boolean =>
+  !folderProblem(folder) && !tagProblem(tags);
 
-export function FilingFields(props: {
-  value: Filing;
-  onChange: (part: Partial<Filing>) => void;
-}): ReactElement {
+interface FieldProps {
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function TagsField({ text, onChange }: FieldProps): ReactElement {
   const { t } = useTranslation();
-  const { folder, tags } = props.value;
+  const typed = tagNames(text).map(foldName);
+  return (
+    <View>
+      <FormField
+        label={t('library.tags')}
+        text={text}
+        problem={tagProblem(text)}
+        onChange={onChange}
+      />
+      <TagChips among={tag => typed.includes(foldName(tag.name))} />
+    </View>
+  );
+}
+
+export function FolderField({ text, onChange }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const [choices, setChoices] = useState(0);
+  const label = t('library.chooseFolder');
   return (
     <>
       <FormField
+        key={choices}
         label={t('library.folder')}
-        text={folder}
-        limit={LENGTH_LIMITS.folderName}
-        onChange={text => props.onChange({ folder: text })}
+        text={text}
+        problem={folderProblem(text)}
+        onChange={onChange}
+        beside={
+          <IconButton icon="folder-outline" label={label} onPress={() => setChoosing(true)} />
+        }
       />
-      <FormField
-        label={t('library.tags')}
-        text={tags}
-        problem={tagProblem(tags)}
-        onChange={text => props.onChange({ tags: text })}
-      />
+      {choosing && (
+        <FolderSheet
+          onChoose={folder => (onChange(folder ? spellPath(folder) : ''), setChoices(choices + 1))}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -29,11 +29,8 @@ export function MemoScreen({ route: { params } }: ScreenProps<'Memo'>): ReactEle
   const reading = useReading('krv', passage);
   const verse = reading?.verses.find(({ key }) => key === params.verse);
   if (!verse) return null;
-  const {
-    startChar = 0,
-    endChar = 0,
-    text = '',
-  } = reading?.memos.find(memo => memo.id === id) ?? {};
+  const stored = reading?.memos.find(memo => memo.id === id);
+  const { startChar = 0, endChar = 0, text = '' } = stored ?? {};
   return (
     <Form
       title={formatPassage(passage, language)}
@@ -45,9 +42,9 @@ export function MemoScreen({ route: { params } }: ScreenProps<'Memo'>): ReactEle
         Boolean(memo.text.trim()) &&
         !lengthProblem(memo.text, LENGTH_LIMITS.phraseMemo)
       }
-      save={memo => library.write([{ kind: 'phraseMemo', id, fields: { ...memo, verseId } }])}
-      remove={
-        params.id ? () => library.write([{ kind: 'phraseMemo', id, deleted: true }]) : undefined
+      record={stored && { kind: 'phraseMemo', ...stored }}
+      save={(memo, basedOn) =>
+        library.write([{ kind: 'phraseMemo', id, basedOn, fields: { ...memo, verseId } }])
       }
     >
       {(memo, change, refused) => (

@@ -1,85 +1,82 @@
-import escape from 'lodash/escape';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { formatPassage } from '../../../domain/bible/citation';
-import { containsVerse, toPassageId, verseRuns, versesOf } from '../../../domain/bible/passage';
+import { toPassageId, verseRuns, versesOf } from '../../../domain/bible/passage';
 import { fromVerseId, isVerseKey, toVerseId } from '../../../domain/bible/verseKey';
 import { newId } from '../../../domain/ids';
+import { cleanHtml, htmlToText, textToHtml } from '../../../domain/richText';
 import { cleanText, LENGTH_LIMITS } from '../../../domain/text';
-import { readFiling, saveFiled } from '../../../state/notes';
-import { useQuery, useServices } from '../../../state/services';
-import { Problem } from '../../blocks/Action';
+import { FORMATS, type Format, type RichTextHandle } from '../../../platform/editor/editorOptions';
+import { RichText } from '../../../platform/editor/RichText';
+import { saveFiled, useFiled } from '../../../state/notes';
+import { useServices } from '../../../state/services';
 import { FormField, lengthProblem } from '../../blocks/FormField';
-import { IconButton } from '../../blocks/Icon';
-import { PillButton } from '../../blocks/PillButton';
-import { ReferenceField } from '../../blocks/ReferenceField';
 import { useLanguage } from '../../messages/i18n';
-import { useOpenPassage, type ScreenProps } from '../../routes/params';
-import { layout } from '../../theme/tokens';
-import { filedText, FilingFields, isValidFiling } from './FilingFields';
+import type { ScreenProps } from '../../routes/params';
+import { filing, FolderField, isValidFiling, TagsField } from './FilingFields';
 import { Form } from './Form';
+import { LinkedVerses } from './LinkedVerses';
 
-const schema = filedText.extend({
-  title: z.string(),
-  verses: z.array(z.number().refine(isVerseKey)),
-});
-
-const toParagraphs = (text: string): string =>
-  text
-    .split('\n')
-    .map(line => `<p>${escape(line)}</p>`)
-    .join('');
+const fields = filing.extend({ title: z.string(), verses: z.array(z.number().refine(isVerseKey)) });
+/** Drafts from before rich text hold a plain `body`. */
+const schema = z.union([
+  fields.extend({ html: z.string() }),
+  fields
+    .extend({ body: z.string() })
+    .transform(({ body, ...rest }) => ({ ...rest, html: textToHtml(body) })),
+]);
 
 export function ReflectionScreen({
   route: { params },
 }: ScreenProps<'Reflection'>): ReactElement | null {
   const { t } = useTranslation();
-  const [language, openPassage, { library }] = [useLanguage(), useOpenPassage(), useServices()];
+  const [language, { library }] = [useLanguage(), useServices()];
   const [id] = useState(() => params.id ?? newId());
+  const editor = useRef<RichTextHandle>(null);
+  const stored = useFiled('reflection', id);
+  if (!stored) return null;
+  const { item: note } = stored;
   const preset = params.id === undefined ? params.passages : [];
-  const { data } = useQuery(['reflection', id], ['reflection'], async () => {
-    const note = await library.get('reflection', id);
-    return { note, filing: await readFiling(library, note) };
-  });
-  if (!data) return null;
-  const { note, filing } = data;
 
-  function save({ title, body, verses, ...place }: z.infer<typeof schema>): Promise<void> {
-    const runs = verseRuns(verses);
-    const fields = {
-      title:
-        cleanText(title) ||
-        runs
-          .slice(0, 2)
-          .map(run => formatPassage(run, language))
-          .join(', '),
-      bodyText: body,
-      bodyHtml: toParagraphs(body),
+  async function save(value: z.infer<typeof schema>, basedOn: string): Promise<void> {
+    const runs = verseRuns(value.verses);
+    const citations = runs.slice(0, 2).map(run => formatPassage(run, language));
+    const bodyHtml = cleanHtml((await editor.current?.read()) ?? value.html);
+    const written = {
+      title: cleanText(value.title) || citations.join(', '),
+      bodyHtml,
+      bodyText: htmlToText(bodyHtml),
       verseIds: runs.flatMap(versesOf).map(toVerseId),
       createdAt: note?.createdAt ?? Date.now(),
     };
-    return saveFiled(library, place, filed => ({
+    return saveFiled(library, value, filed => ({
       kind: 'reflection',
       id,
-      fields: { ...fields, ...filed },
+      basedOn,
+      fields: { ...written, ...filed },
     }));
   }
   const verses = note?.verseIds.map(fromVerseId) ?? preset.flatMap(versesOf);
+  const formatLabels = Object.fromEntries(FORMATS.map(format => [format, t(`library.${format}`)]));
   return (
     <Form
       title={t('library.reflection')}
       draftName={`reflection/${params.id ?? preset.map(toPassageId).join()}`}
       schema={schema}
-      saved={{ ...filing, title: note?.title ?? '', body: note?.bodyText ?? '', verses }}
+      record={note && { kind: 'reflection', ...note }}
+      saved={{
+        ...stored.filing,
+        title: note?.title ?? '',
+        html: note?.bodyHtml || '<p></p>',
+        verses,
+      }}
       isValid={value =>
         value.verses.length > 0 &&
         !lengthProblem(value.title, LENGTH_LIMITS.title) &&
         isValidFiling(value)
       }
       save={save}
-      remove={note && (() => library.write([{ kind: 'reflection', id, deleted: true }]))}
     >
       {(value, change) => (
         <>
@@ -89,34 +86,16 @@ export function ReflectionScreen({
             limit={LENGTH_LIMITS.title}
             onChange={title => change({ title })}
           />
-          <FormField
-            multiline
+          <RichText
+            ref={editor}
+            html={value.html}
             label={t('library.body')}
-            text={value.body}
-            onChange={body => change({ body })}
+            formatLabels={formatLabels as Record<Format, string>}
+            onChange={html => change({ html })}
           />
-          <View style={layout.wrap}>
-            {verseRuns(value.verses).map(run => (
-              <View key={run.start} style={layout.row}>
-                <PillButton text={formatPassage(run, language)} onPress={() => openPassage(run)} />
-                <IconButton
-                  icon="close"
-                  size={18}
-                  label={t('library.removeVerse', { name: formatPassage(run, language) })}
-                  onPress={() =>
-                    change({ verses: value.verses.filter(key => !containsVerse(run, key)) })
-                  }
-                />
-              </View>
-            ))}
-          </View>
-          <Problem text={value.verses.length === 0 && t('library.needsVerse')} />
-          <ReferenceField
-            key={value.verses.length}
-            action={t('library.addVerse')}
-            onPassage={passage => void change({ verses: [...value.verses, ...versesOf(passage)] })}
-          />
-          <FilingFields value={value} onChange={change} />
+          <LinkedVerses verses={value.verses} onChange={keys => change({ verses: keys })} />
+          <FolderField text={value.folder} onChange={folder => change({ folder })} />
+          <TagsField text={value.tags} onChange={tags => change({ tags })} />
         </>
       )}
     </Form>

@@ -1,44 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { formatPassage } from '../../../domain/bible/citation';
 import { chapterPassage } from '../../../domain/bible/passage';
 import { bookOf, chapterOf } from '../../../domain/bible/verseKey';
 import { summaryId } from '../../../domain/ids';
-import { readFiling, saveFiled } from '../../../state/notes';
-import { useQuery, useServices } from '../../../state/services';
+import { saveFiled, useFiled } from '../../../state/notes';
+import { useServices } from '../../../state/services';
 import { FormField } from '../../blocks/FormField';
 import { useLanguage } from '../../messages/i18n';
 import type { ScreenProps } from '../../routes/params';
-import { filedText, FilingFields, isValidFiling } from './FilingFields';
+import { filing, FolderField, isValidFiling, TagsField } from './FilingFields';
 import { Form } from './Form';
+
+const schema = filing.extend({ body: z.string() });
 
 export function SummaryScreen({ route: { params } }: ScreenProps<'Summary'>): ReactElement | null {
   const { t } = useTranslation();
   const [language, { library }] = [useLanguage(), useServices()];
   const [book, chapter] = [bookOf(params.chapter), chapterOf(params.chapter)];
   const id = summaryId(book, chapter);
-  const { data } = useQuery(['summary', id], ['summary'], async () => {
-    const note = await library.get('summary', id);
-    return { note, filing: await readFiling(library, note) };
-  });
-  if (!data) return null;
+  const stored = useFiled('summary', id);
+  if (!stored) return null;
+  const { item } = stored;
   return (
     <Form
       title={t('library.summaryOf', {
         name: formatPassage(chapterPassage(params.chapter), language),
       })}
       draftName={`summary/${id}`}
-      schema={filedText}
-      saved={{ ...data.filing, body: data.note?.bodyText ?? '' }}
+      schema={schema}
+      saved={{ ...stored.filing, body: item?.bodyText ?? '' }}
       isValid={value => Boolean(value.body.trim()) && isValidFiling(value)}
-      save={value =>
+      save={(value, basedOn) =>
         saveFiled(library, value, filed => ({
           kind: 'summary',
           id,
+          basedOn,
           fields: { book, chapter, bodyText: value.body, ...filed },
         }))
       }
-      remove={data.note && (() => library.write([{ kind: 'summary', id, deleted: true }]))}
+      record={item && { kind: 'summary', ...item }}
     >
       {(value, change, refused) => (
         <>
@@ -49,7 +51,8 @@ export function SummaryScreen({ route: { params } }: ScreenProps<'Summary'>): Re
             problem={refused && !value.body.trim() && t('library.required')}
             onChange={body => change({ body })}
           />
-          <FilingFields value={value} onChange={change} />
+          <FolderField text={value.folder} onChange={folder => change({ folder })} />
+          <TagsField text={value.tags} onChange={tags => change({ tags })} />
         </>
       )}
     </Form>

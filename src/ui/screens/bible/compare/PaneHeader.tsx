@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatNarrow, formatPassage } from '../../../../domain/bible/citation';
 import type { Side } from '../../../../domain/panes';
-import { reader } from '../../../../state/reader/readerSlice';
+import { paneOf, reader } from '../../../../state/reader/readerSlice';
 import { useAppDispatch, useAppSelector } from '../../../../state/store';
 import { IconButton } from '../../../blocks/Icon';
 import { Label } from '../../../blocks/Label';
@@ -22,7 +22,7 @@ export function PaneHeader({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
   const [dispatch, language] = [useAppDispatch(), useLanguage()];
   const roomy = useWindowDimensions().width >= ROOMY;
-  const passage = useAppSelector(state => (state.reader[side] ?? state.reader.a).passage);
+  const passage = useAppSelector(state => paneOf(state.reader, side).passage);
   const active = useAppSelector(state => state.reader.active === side);
   const canGoBack = useAppSelector(state => Boolean(state.reader[side]?.back.length));
   const tour = useAppSelector(({ reader: { tour } }) => (tour?.side === side ? tour : null));

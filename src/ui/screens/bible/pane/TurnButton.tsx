@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { chapterBeside, type Side } from '../../../../domain/panes';
-import { reader } from '../../../../state/reader/readerSlice';
+import { paneOf, reader } from '../../../../state/reader/readerSlice';
 import { useAppDispatch, useAppSelector } from '../../../../state/store';
 import { IconButton } from '../../../blocks/Icon';
 import { color, space } from '../../../theme/tokens';
@@ -17,7 +17,7 @@ interface TurnButtonProps {
 export function TurnButton({ side, step, floating }: TurnButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const passage = useAppSelector(state => (state.reader[side] ?? state.reader.a).passage);
+  const passage = useAppSelector(state => paneOf(state.reader, side).passage);
   return (
     <IconButton
       icon={step === 1 ? 'menu-right' : 'menu-left'}

@@ -3,6 +3,7 @@ import type { Passage } from '../../../../domain/bible/passage';
 import type { Verse } from '../../../../domain/bible/verse';
 import { chapterEnd, chapterStart } from '../../../../domain/bible/verseKey';
 import type { Side } from '../../../../domain/panes';
+import { paneOf } from '../../../../state/reader/readerSlice';
 import { useAvailable, useReading, type Reading } from '../../../../state/reader/useReading';
 import { useAppSelector } from '../../../../state/store';
 import { useVerseRenderer, type MarksByVerse } from './useVerseRenderer';
@@ -22,9 +23,9 @@ export function usePaneContent(
   onVerse: (side: Side, verse: Verse) => void,
 ): PaneContent {
   const isOpen = useAppSelector(({ reader }) => reader[side] !== null);
-  const passage = useAppSelector(({ reader }) => (reader[side] ?? reader.a).passage);
+  const passage = useAppSelector(({ reader }) => paneOf(reader, side).passage);
   const translation = useAvailable(
-    useAppSelector(({ reader }) => (reader[side] ?? reader.a).translation),
+    useAppSelector(({ reader }) => paneOf(reader, side).translation),
   );
   const reading = useReading(translation, isOpen ? passage : null);
   const swiping = useRef(false);

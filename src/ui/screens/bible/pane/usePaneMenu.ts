@@ -4,8 +4,9 @@ import { chapterPassage } from '../../../../domain/bible/passage';
 import { bookOf } from '../../../../domain/bible/verseKey';
 import { chapterScope } from '../../../../domain/outline/scope';
 import { chapterBeside, type Side } from '../../../../domain/panes';
+import { setPanel } from '../../../../state/materialsPanel';
 import { bookmarksAt, toggleBookmark } from '../../../../state/reader/marks';
-import { reader } from '../../../../state/reader/readerSlice';
+import { paneOf, reader } from '../../../../state/reader/readerSlice';
 import { useQuery, useServices } from '../../../../state/services';
 import { changeSettings } from '../../../../state/settings';
 import { useAppDispatch, useAppSelector, useSetting } from '../../../../state/store';
@@ -18,7 +19,7 @@ import type { MenuItem } from '../../../sheets/Sheet';
 export function usePaneMenu(side: Side): { title: string; items: MenuItem[] } {
   const { t } = useTranslation();
   const [dispatch, routes, { library }] = [useAppDispatch(), useRoutes(), useServices()];
-  const pane = useAppSelector(state => state.reader[side] ?? state.reader.a);
+  const pane = useAppSelector(state => paneOf(state.reader, side));
   const comparing = useAppSelector(state => state.reader.b !== null);
   const showHeadings = useSetting('showHeadings');
   const chapter = chapterPassage(pane.top);
@@ -46,6 +47,9 @@ export function usePaneMenu(side: Side): { title: string; items: MenuItem[] } {
     turn(1, 'menu-right', t('reader.next')),
     item('format-list-numbered', t('outlines.edit'), () =>
       routes.navigate('OutlineEditor', { scope: chapterScope(pane.top) }),
+    ),
+    item('file-document-outline', t('common.Materials'), () =>
+      dispatch(setPanel({ listing: true })),
     ),
   ];
   const items = [

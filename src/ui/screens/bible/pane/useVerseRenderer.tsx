@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { containsVerse, type Passage } from '../../../../domain/bible/passage';
-import type { Verse } from '../../../../domain/bible/verse';
+import { coversVerse, type Verse } from '../../../../domain/bible/verse';
 import { fromVerseId, type VerseKey } from '../../../../domain/bible/verseKey';
 import type { Reading } from '../../../../state/reader/useReading';
 import { useSetting } from '../../../../state/store';
@@ -24,7 +24,6 @@ export function useVerseRenderer(
   );
   return useCallback(
     verse => {
-      const covers = (key: VerseKey): boolean => verse.key <= key && key <= verse.lastKey;
       const phrases = (memos[verse.key] ?? []).map((memo): TextMark => ({
         start: memo.startChar,
         end: memo.endChar,
@@ -39,10 +38,16 @@ export function useVerseRenderer(
           highlight={reading?.highlights.get(verse.key) ?? reading?.highlights.get(verse.lastKey)}
           marks={phrases.length > 0 ? [...phrases, ...(marks ?? [])] : marks}
           marked={
-            !passage.wholeChapters && (containsVerse(passage, verse.key) || covers(passage.start))
+            !passage.wholeChapters &&
+            (containsVerse(passage, verse.key) || coversVerse(verse, passage.start))
           }
           bookmarked={reading?.bookmarked.has(verse.key)}
-          annotated={phrases.length > 0 || reading?.links.some(link => covers(link.start))}
+          annotated={
+            phrases.length > 0 ||
+            reading?.links.some(
+              link => link.kind === 'reflection' && coversVerse(verse, link.start),
+            )
+          }
         />
       );
     },

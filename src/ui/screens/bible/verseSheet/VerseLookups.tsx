@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPassage } from '../../../../domain/bible/citation';
 import type { Passage } from '../../../../domain/bible/passage';
-import type { TranslationId, Verse } from '../../../../domain/bible/verse';
+import { rangeOf, type TranslationId, type Verse } from '../../../../domain/bible/verse';
 import { useQuery } from '../../../../state/services';
 import { Label } from '../../../blocks/Label';
 import { EmptyState, ListRow } from '../../../blocks/lists';
@@ -26,7 +26,7 @@ export function CrossReferences({
   const { t } = useTranslation();
   const language = useLanguage();
   const { data } = useQuery(['crossReferences', verse.key, translation], [], async ({ bible }) => {
-    const links = await bible.crossReferences({ start: verse.key, end: verse.lastKey });
+    const links = await bible.crossReferences(rangeOf(verse));
     return Promise.all(
       links.map(async ({ to }) => {
         const verses = await bible.verses(translation, {

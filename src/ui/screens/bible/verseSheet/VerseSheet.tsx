@@ -119,7 +119,7 @@ export function VerseSheet({ side, verse, reading, onClose }: VerseSheetProps): 
               />
             ))}
           {reading.links
-            .filter(link => rangesOverlap(link, passage))
+            .filter(link => link.kind === 'reflection' && rangesOverlap(link, passage))
             .map(({ id, title }) => (
               <ListRow
                 key={id}

@@ -1,0 +1,1 @@
+export const onReconnect = (act: () => void): void => addEventListener('online', () => act());

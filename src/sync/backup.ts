@@ -1,0 +1,26 @@
+import chunk from 'lodash/chunk';
+import type { Library } from '../storage/library';
+import { everyRecord } from '../storage/queries/ledger';
+import { batchPieces, encodeVersion, parseBatch } from './batch';
+import { READ_AT_ONCE } from './upload';
+
+export const MAX_BACKUP_BYTES = 500 * 1024 * 1024;
+const RESTORED_AT_ONCE = 1000;
+
+/** Everything but the imported files, as the pieces of one batch. */
+export async function makeBackup(library: Library): Promise<string[]> {
+  await library.settle();
+  const lines: string[] = [];
+  for (const keys of chunk(await everyRecord(library.database), READ_AT_ONCE)) {
+    lines.push(...(await library.versions(keys)).map(encodeVersion));
+  }
+  return batchPieces(lines);
+}
+
+/** Merges as sync does, once the whole file has proved sound. Restoring twice changes nothing. */
+export async function restoreBackup(library: Library, text: string): Promise<void> {
+  for (const versions of chunk(parseBatch(text), RESTORED_AT_ONCE)) {
+    await library.receive(versions, { queue: true });
+  }
+  await library.settle();
+}
