@@ -10,6 +10,9 @@ const folded = new Map<string, string>();
 
 export const isSyllable = (character: string): boolean => character >= '가' && character <= '힣';
 
+export const characterAt = (text: string, index: number): string =>
+  String.fromCodePoint(text.codePointAt(index) ?? 0);
+
 /** One character as search sees it: a lower-case letter or digit, `SPACE`, or '' if ignored. */
 export function foldCharacter(character: string): string {
   if (isSyllable(character)) return character;
@@ -25,6 +28,13 @@ export function foldCharacter(character: string): string {
   }
   return letter;
 }
+
+/** Everything that folding may change. The engine's own scan skips the rest. */
+const UNFOLDED = /[^가-힣a-z0-9 ]/gu;
+
+/** A text's folded letters, with one or more `SPACE` between its words. */
+export const foldText = (text: string): string =>
+  text.normalize('NFC').replace(UNFOLDED, foldCharacter);
 
 const RIEUL = 8;
 export const endsInRieul = (letter: string): boolean =>
@@ -47,3 +57,11 @@ export function markOldEnding(letter: string, previous: string): string {
   const mark = marks.get(letter);
   return mark !== undefined && endsInRieul(previous) ? mark : letter;
 }
+
+const OLD_ENDING = new RegExp(`[${[...marks.keys()].join('')}]`, 'g');
+
+/** A folded text as it is indexed. */
+export const markOldEndings = (letters: string): string =>
+  letters.replace(OLD_ENDING, (letter, at: number) =>
+    markOldEnding(letter, letters.charAt(at - 1)),
+  );

@@ -1,5 +1,13 @@
+import groupBy from 'lodash/groupBy';
 import type { TextSpan } from '../text';
-import { foldCharacter, isSyllable, markOldEnding, OLD_ENDINGS, SPACE } from './letters';
+import {
+  characterAt,
+  foldCharacter,
+  isSyllable,
+  markOldEnding,
+  OLD_ENDINGS,
+  SPACE,
+} from './letters';
 import type { Term } from './query';
 
 export interface SearchedText {
@@ -8,9 +16,6 @@ export interface SearchedText {
   /** A later piece of a document, which may begin inside a word. */
   continues?: boolean;
 }
-
-const characterAt = (text: string, index: number): string =>
-  String.fromCodePoint(text.codePointAt(index) ?? 0);
 
 /** The folded letter before an index, or `SPACE` at the start of a word. */
 function letterBefore({ text, continues }: SearchedText, index: number): string {
@@ -30,7 +35,7 @@ function matchAt(
 ): number | undefined {
   let previous = letterBefore(source, start);
   const startsWord = previous === SPACE;
-  if (fit === 'start' && !startsWord) return undefined;
+  if (fit === (startsWord ? 'inside' : 'start')) return undefined;
   let matched = 0;
   for (let index = start; index < source.text.length;) {
     const character = characterAt(source.text, index);
@@ -48,36 +53,49 @@ function matchAt(
   return undefined;
 }
 
-/** The first index, from `from` on, at which this folded letter may stand; -1 for none. */
-function nextCandidate(text: string, letter: string, from: number): number {
-  const written = OLD_ENDINGS.find(ending => ending.mark === letter)?.old ?? letter;
-  // Syllables are written in one way only, so the engine's own scan can find them.
-  if (isSyllable(written)) return text.indexOf(written, from);
-  for (let index = from; index < text.length; index++) {
-    if (!isSyllable(text.charAt(index)) && foldCharacter(characterAt(text, index)) === letter)
-      return index;
-  }
-  return -1;
+/** The matches that begin within a span, in order, until there are `enough`. */
+export type Finder = (source: SearchedText, within: TextSpan, enough?: number) => TextSpan[];
+
+/** The folded letter at an index of a spelling, as a text has it. */
+function writtenLetter(spelling: string, index: number): string {
+  const letter = characterAt(spelling, index);
+  return OLD_ENDINGS.find(ending => ending.mark === letter)?.old ?? letter;
 }
 
-/** The term's matches that begin within a span, up to `most` for each spelling, in order. */
-export function findMatches(
-  source: SearchedText,
-  term: Term,
-  within: TextSpan,
-  most = Infinity,
-): TextSpan[] {
-  const searched = source.text.slice(0, within.end);
-  const matches = term.spellings.flatMap(spelling => {
-    const first = characterAt(spelling, 0);
-    const found: TextSpan[] = [];
-    let start = nextCandidate(searched, first, within.start);
-    while (start >= 0) {
-      const end = matchAt(source, start, spelling, term.fit);
-      if (end !== undefined && found.push({ start, end }) >= most) break;
-      start = nextCandidate(searched, first, start + 1);
+/** Looks for all the terms in one pass over a text. */
+export function createFinder(terms: readonly Term[]): Finder {
+  const byFirstLetter = groupBy(
+    terms.flatMap(({ spellings, fit }) =>
+      spellings.map(spelling => ({
+        spelling,
+        fit,
+        first: writtenLetter(spelling, 0),
+        second: spelling.length > 1 ? writtenLetter(spelling, 1) : '',
+      })),
+    ),
+    'first',
+  );
+  // A syllable is written in one way only, but other letters have cases and widths.
+  const firsts = Object.keys(byFirstLetter);
+  const others = firsts.every(isSyllable) ? '' : '|[^가-힣\\s]';
+  const beginning = new RegExp(`[${firsts.filter(isSyllable).join('')}]${others}`, 'g');
+
+  return (source, within, enough = Infinity) => {
+    const { text } = source;
+    const searched = text.slice(0, within.end);
+    const matches: TextSpan[] = [];
+    beginning.lastIndex = within.start;
+    while (matches.length < enough && beginning.test(searched)) {
+      const start = beginning.lastIndex - 1;
+      const next = text.charAt(start + 1);
+      const mustBeSecond = isSyllable(next);
+      const candidates = byFirstLetter[foldCharacter(characterAt(text, start))] ?? [];
+      for (const { spelling, fit, second } of candidates) {
+        if (mustBeSecond && second && second !== next) continue;
+        const end = matchAt(source, start, spelling, fit);
+        if (end !== undefined) matches.push({ start, end });
+      }
     }
-    return found;
-  });
-  return matches.sort((a, b) => a.start - b.start);
+    return matches;
+  };
 }

@@ -15,6 +15,9 @@ const thesaurus = createThesaurus(
     돕다: '구제',
     화: '분노',
     돈: '재물',
+    무섭다: '두려움',
+    싸움: '다툼',
+    금전: '돈이',
     '하나님의 뜻': '경륜',
   }).map(([term, related]) => ({ term, related, weight: 0.9 })),
 );
@@ -36,6 +39,19 @@ test.each([
   ['돈걱정', '염려'],
   ['하나님의 뜻을 알고 싶어요', '경륜'],
   ['염려', '걱정'],
+  ['요즘너무힘들어요', '환난'],
+  ['걱정과게으름', '나태'],
+  ['외롭고힘들어요', '환난'],
+  ['걱정은왜힘들까', '환난'],
+  ['화가날때', '분노'],
+  ['돈이 없어요', '재물'],
+  ['돈이없어요', '재물'],
+  ['무서워여ㅠㅠ', '두려움'],
+  ['싸웠어요', '다툼'],
+  ['흔들릴 때', '흔들리'],
+  ['떨려요', '떨리'],
+  ['잃었을 때', '잃은'],
+  ['낫기를', '낫게'],
 ])('%s leads to %s', (query, related) => {
   expect(spellings(query)).toContain(related);
 });
@@ -49,4 +65,10 @@ test('words that only frame the request are searched when there is nothing else'
   expect(spellings('걱정될 때 말씀')).not.toContain('말씀');
   expect(spellings('말씀')).toContain('말씀');
   expect(spellings('너무')).toContain('너무');
+});
+
+test('neither ㅠㅠ nor 게 is a topic', () => {
+  const ideas = query =>
+    expandQuery(queryWords(query), thesaurus).filter(({ term }) => term.fit !== 'phrase');
+  expect(ideas('ㅠㅠ 슬픈 게')).toEqual(ideas('슬픈'));
 });

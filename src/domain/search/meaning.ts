@@ -1,8 +1,18 @@
 import uniqBy from 'lodash/uniqBy';
-import { guessStem, PARTICLE_STARTS } from './inflection';
+import { isFraming } from './framing';
+import {
+  ENDING_STARTS,
+  guessStem,
+  guessVerbStem,
+  joinsWords,
+  nounOfVerb,
+  PARTICLE_STARTS,
+  verbForms,
+} from './inflection';
 import { isSyllable } from './letters';
 import { phraseOf, termOf, type Term } from './query';
-import { joinLetters, type Thesaurus } from './thesaurus';
+import { joinLetters, type Entry, type Thesaurus } from './thesaurus';
+import { withoutLooseJamo } from './typing';
 
 export interface WeightedTerm {
   term: Term;
@@ -11,23 +21,6 @@ export interface WeightedTerm {
   idea: number;
 }
 
-/** Words that frame a request (…때 읽을 말씀) and say nothing of its topic. */
-const FRAMING = new RegExp(
-  `^(?:${[
-    '때(?:문)?(?:에|는|에는|마다)?',
-    '(?:나|내|저|제|우리)(?:가|는|를|의|도|에게)?',
-    '(?:것|거|수)[이가은는을를]?|(?:몸|마음|생각)[이은도]|들었[을어다].*|알고',
-    '(?:관|대|위)(?:한|해|해서|하여)|관련(?:된)?',
-    '너무|정말|진짜|많이|자꾸|계속|요즘|오늘|지금|좀|잘|더|안|못|왜|어떻게|어떤|무엇|뭐|그냥',
-    '[싶있없않같][다어은는을고지습아].*',
-    '[하되주읽보드받나들오][는을고지기면어]요?|[할될줄볼날들한된해돼]|[해돼나와]요|[하되]나요',
-    '해야|할까요?|합니다|됩니다|납니다|좋은|필요[한할해].*|알려.*|찾아.*|주세요|느껴.*|느낄|앞두고|앞둔',
-  ].join('|')})$`,
-);
-
-/** These name what is asked for, unless the query begins with them (말씀 묵상). */
-const REQUESTED = /^(?:성경|말씀|구절|성구|성경구절|본문|설교|방법|법|사람)들?[이가은는을를에]?$/;
-
 const LONGEST_HEADWORD = 4;
 const MOST_IDEAS = 8;
 /** The typed word inside another word is often something else: 화 in 평화. */
@@ -35,22 +28,81 @@ const INSIDE_WEIGHT = 0.25;
 /** What a word counts for when the thesaurus knows another word of the query, but not this one. */
 const UNKNOWN_WEIGHT = 0.7;
 
-/** What each word of a headword such as 이웃 사랑 counts for alone. */
+/** What a word counts for that only narrows another: 이웃 in 이웃 사랑, 마음이 in 마음이 아파요. */
 const PART_WEIGHT = 0.3;
+const SEAT_OF_FEELING = /^(?:마음|맘|가슴)[이은도]$/;
 
 type Choice = Omit<WeightedTerm, 'idea'>;
 
-/** One syllable begins too many words, so it must be followed by a particle. */
-function atWordStart(letters: string): Term {
+/** One syllable begins too many words, so it must be followed by a particle or an ending. */
+function atWordStart(letters: string, followers = PARTICLE_STARTS): Term {
   if (letters.length > 1) return termOf(letters, 'start');
   if (!isSyllable(letters)) return termOf(letters, 'word');
-  return { spellings: PARTICLE_STARTS.map(particle => letters + particle), fit: 'start' };
+  return { spellings: followers.map(follower => letters + follower), fit: 'start' };
 }
 
-const typedChoices = (word: string, stem: string, weight = 1): Choice[] => [
-  { term: atWordStart(stem), weight },
-  { term: termOf(word, 'word'), weight: weight * INSIDE_WEIGHT },
+function typedChoices(word: string, start: Term, weight = 1): Choice[] {
+  if (word.length === 1) return [{ term: start, weight }];
+  // Where `start` is the word itself, only its other places are left to look up.
+  const fit = start.fit === 'start' && start.spellings[0] === word ? 'inside' : 'word';
+  return [
+    { term: start, weight },
+    { term: termOf(word, fit), weight: weight * INSIDE_WEIGHT },
+  ];
+}
+
+const relatedChoices = (entries: readonly Entry[]): Choice[] =>
+  entries
+    .flatMap(entry => entry.related)
+    .map(row => ({ term: atWordStart(joinLetters(row.related)), weight: row.weight }));
+
+const partChoices = (word: string): Choice[] => [
+  { term: atWordStart(guessStem(word)), weight: PART_WEIGHT },
 ];
+
+/** For a word that is no form of a headword. A verb may still make one: 싸웠어요 gives 싸움. */
+function guessedChoices([word = '', next]: readonly string[], thesaurus: Thesaurus): Choice[] {
+  const noun = guessStem(word);
+  const stem = noun === word || word.endsWith('을') ? guessVerbStem(word, next) : undefined;
+  if (!stem) return typedChoices(word, atWordStart(noun), UNKNOWN_WEIGHT);
+  const forms = stem.length > 1 ? verbForms(stem).filter(form => form.length > 1) : [stem];
+  const spellings = forms.flatMap(form => atWordStart(form, ENDING_STARTS).spellings);
+  const made = thesaurus.lookUp(nounOfVerb(stem));
+  return [
+    ...typedChoices(word, { spellings, fit: 'start' }, UNKNOWN_WEIGHT),
+    ...relatedChoices(stem.length > 1 && made?.form === nounOfVerb(stem) ? made.entries : []),
+  ];
+}
+
+/** The longest framing word that is looked for in text without spaces. */
+const LONGEST_FRAME = 3;
+
+/** Text typed without spaces, from its first headword on, if only framing words precede that. */
+function fromHeadword(letters: string, thesaurus: Thesaurus): string | undefined {
+  const reached = new Set([0]);
+  for (const start of reached) {
+    const rest = letters.slice(start);
+    if ((thesaurus.lookUp(rest)?.form.length ?? 0) > 1) return rest;
+    // Other framing words of one syllable, such as 나 and 안, begin too many names.
+    for (
+      let length = /^[왜못더좀잘]/.test(rest) ? 1 : 2;
+      length <= Math.min(LONGEST_FRAME, rest.length);
+      length++
+    ) {
+      if (isFraming(rest.slice(0, length), true)) reached.add(start + length);
+    }
+  }
+  return undefined;
+}
+
+/** The next topic in what follows a headword within one typed word: 자녀교육, 사랑과용서. */
+function topicAfter(tail: string, isVerb: boolean, thesaurus: Thesaurus): string[] {
+  for (let length = isVerb ? 1 : 0; length <= LONGEST_FRAME; length++) {
+    const topic = joinsWords(tail.slice(0, length)) && fromHeadword(tail.slice(length), thesaurus);
+    if (topic) return [topic];
+  }
+  return [];
+}
 
 /** The longest run of words at the front that is a form of one headword. */
 function leadingIdea(words: readonly string[], thesaurus: Thesaurus) {
@@ -60,45 +112,49 @@ function leadingIdea(words: readonly string[], thesaurus: Thesaurus) {
     const found = thesaurus.lookUp(letters);
     const reachesLastWord = found && found.form.length > run.slice(0, -1).join('').length;
     if (!reachesLastWord) continue;
-    const related = found.entries.flatMap(entry => entry.related);
-    const choices = [
-      ...typedChoices(letters, found.form),
-      ...related.map(row => ({ term: atWordStart(joinLetters(row.related)), weight: row.weight })),
-    ];
-    // 자녀교육 typed as one word: what follows the headword may be another.
-    const tail = count === 1 ? letters.slice(found.form.length) : '';
-    const rest = (thesaurus.lookUp(tail)?.form.length ?? 0) > 1 && !found.entries[0]?.isVerb;
-    return { run, choices, rest: rest ? [tail] : [] };
+    const { form, entries } = found;
+    const isVerb = entries.every(entry => entry.isVerb);
+    const start = atWordStart(form, isVerb ? ENDING_STARTS : PARTICLE_STARTS);
+    return {
+      run,
+      choices: [...typedChoices(letters, start), ...relatedChoices(entries)],
+      rest: count === 1 ? topicAfter(letters.slice(form.length), isVerb, thesaurus) : [],
+    };
   }
   return undefined;
 }
 
 function findIdeas(words: readonly string[], thesaurus: Thesaurus): Choice[][] {
-  const frames = (word: string): boolean =>
-    FRAMING.test(word) || (word !== words[0] && REQUESTED.test(word));
+  const frames = (word: string): boolean => isFraming(word, word === words[0]);
   const hasTopic = !words.every(frames);
   const ideas: Choice[][] = [];
   for (let left = [...words]; left.length > 0 && ideas.length < MOST_IDEAS;) {
-    const [word = ''] = left;
+    const [word = '', ...others] = left;
     const known = leadingIdea(left, thesaurus);
-    const count = known?.run.length ?? 1;
-    if (count > 1 || !hasTopic || !frames(word)) {
-      ideas.push(known?.choices ?? typedChoices(word, guessStem(word), UNKNOWN_WEIGHT));
-    }
-    if (known && count > 1)
-      ideas.push(...known.run.map(part => typedChoices(part, guessStem(part), PART_WEIGHT)));
-    left = [...(known?.rest ?? []), ...left.slice(count)];
+    const later = known ? undefined : fromHeadword(word, thesaurus);
+    const run = known?.run ?? [word];
+    if (known && run.length > 1) ideas.push(known.choices, ...run.map(partChoices));
+    else if (later) ideas.push([{ term: termOf(word, 'word'), weight: 1 }]);
+    else if (others.length > 0 && SEAT_OF_FEELING.test(word)) ideas.push(partChoices(word));
+    else if (!hasTopic || !frames(word))
+      ideas.push(known?.choices ?? guessedChoices(left, thesaurus));
+    left = [...(known?.rest ?? (later ? [later] : [])), ...left.slice(run.length)];
   }
   return ideas;
 }
 
 /** The query's own words and their relatives in the thesaurus. */
-export function expandQuery(words: readonly string[], thesaurus: Thesaurus): WeightedTerm[] {
+export function expandQuery(typed: readonly string[], thesaurus: Thesaurus): WeightedTerm[] {
+  // ㅠㅠ and ㅋㅋ name no topic.
+  const spelled = typed.map(withoutLooseJamo).filter(Boolean);
+  const words = spelled.length > 0 ? spelled : typed;
   const phrase = phraseOf(words);
-  const ideas = [
-    ...findIdeas(words, thesaurus),
-    ...(phrase ? [[{ term: phrase, weight: 1 }]] : []),
-  ];
+  const ideas = findIdeas(words, thesaurus);
+  const [first = ''] = words;
+  if (phrase) ideas.push([{ term: phrase, weight: 1 }]);
+  // One syllable is inside most texts, so it is looked for there only when it is the whole query.
+  else if (first.length === 1)
+    ideas[0]?.push({ term: termOf(first, 'word'), weight: INSIDE_WEIGHT });
   const terms = ideas
     .flatMap((choices, idea) => choices.map(choice => ({ ...choice, idea })))
     .sort((a, b) => b.weight - a.weight);

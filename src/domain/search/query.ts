@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import { endsInRieul, foldCharacter, LONGEST_WORD, OLD_ENDINGS, SPACE } from './letters';
+import { endsInRieul, foldText, LONGEST_WORD, OLD_ENDINGS, SPACE } from './letters';
 
 /** The longest query, in letters. */
 export const LONGEST_QUERY = 300;
@@ -11,9 +11,9 @@ export interface Term {
   spellings: string[];
   /**
    * `word` lies within one word, or crosses spaces from the start of one; `start` begins a word;
-   * `phrase` disregards spaces.
+   * `inside` lies later within one; `phrase` disregards spaces.
    */
-  fit: 'word' | 'start' | 'phrase';
+  fit: 'word' | 'start' | 'inside' | 'phrase';
 }
 
 export class QueryTooLongError extends Error {
@@ -71,7 +71,7 @@ export const termOf = (letters: string, fit: Term['fit']): Term => ({
 
 /** The folded words of a text. */
 export function foldWords(text: string): string[] {
-  return [...text.normalize('NFC')].map(foldCharacter).join('').split(SPACE).filter(Boolean);
+  return foldText(text).split(SPACE).filter(Boolean);
 }
 
 /** The folded words of what the user typed. */

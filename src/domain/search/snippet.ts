@@ -1,5 +1,6 @@
+import memoize from 'lodash/memoize';
 import type { TextSpan } from '../text';
-import { findMatches, type SearchedText } from './matching';
+import { createFinder, type Finder, type SearchedText } from './matching';
 import type { Term } from './query';
 
 /** A text as runs, of which those that matched are marked. */
@@ -15,12 +16,11 @@ const BEFORE = 30;
 const AFTER = 80;
 /** How far an edge moves to fall between words. */
 const SLACK = 12;
+/** A snippet needs no more than this after its match, with room for a marked word at its edge. */
+export const SNIPPET_REACH = 2 * (AFTER + SLACK);
 const ELLIPSIS = { text: '…', marked: false };
 
-function markSpan(source: SearchedText, terms: readonly Term[], span: TextSpan): MarkedText {
-  const matches = terms
-    .flatMap(term => findMatches(source, term, span))
-    .sort((a, b) => a.start - b.start);
+function markSpan(source: SearchedText, find: Finder, span: TextSpan): MarkedText {
   const runs: MarkedText = [];
   let done = span.start;
   const take = (end: number, marked: boolean): void => {
@@ -31,18 +31,12 @@ function markSpan(source: SearchedText, terms: readonly Term[], span: TextSpan):
     else runs.push({ text, marked });
     done = end;
   };
-  for (const { start, end } of matches) {
+  for (const { start, end } of find(source, span)) {
     take(start, false);
     take(end, true);
   }
   take(span.end, false);
   return runs;
-}
-
-/** A whole text, such as a verse or a title, with its matches marked. */
-export function markText(text: string, terms: readonly Term[]): MarkedText {
-  const source = { text: text.normalize('NFC') };
-  return markSpan(source, terms, { start: 0, end: source.text.length });
 }
 
 function wordEdge(text: string, index: number): number {
@@ -53,21 +47,39 @@ function wordEdge(text: string, index: number): number {
   return Math.min(splitsPair ? index + 1 : index, text.length);
 }
 
-/** The lines around the first of the terms that the text holds; its beginning if it holds none. */
-export function cutSnippet(source: SearchedText, terms: readonly Term[]): Snippet {
+function cutAround(source: SearchedText, find: Finder, match: TextSpan | undefined): Snippet {
   const { text } = source;
-  let match: TextSpan | undefined;
-  for (const term of terms) {
-    [match] = findMatches(source, term, { start: 0, end: text.length }, 1);
-    if (match) break;
-  }
   const edge = wordEdge(text, (match?.start ?? 0) - BEFORE);
   const start = /\s/.test(text.charAt(edge)) ? edge + 1 : edge;
   const end = wordEdge(text, (match?.end ?? BEFORE) + AFTER);
   const runs = [
     ...(edge > 0 || source.continues ? [ELLIPSIS] : []),
-    ...markSpan(source, terms, { start, end }),
+    ...markSpan(source, find, { start, end }),
     ...(end < text.length ? [ELLIPSIS] : []),
   ];
   return { runs, match };
+}
+
+export interface Marker {
+  /** A whole text, such as a verse or a title, with its matches marked. */
+  mark(text: string): MarkedText;
+  /** The lines around `lead`, or the first of the terms that the text holds, or its beginning. */
+  cut(source: SearchedText, lead?: Term): Snippet;
+}
+
+/** Marks one search's terms in all its results, which are in NFC. */
+export function createMarker(terms: readonly Term[]): Marker {
+  const findAny = createFinder(terms);
+  const finderOf = memoize((term: Term) => createFinder([term]));
+  return {
+    mark: text => markSpan({ text }, findAny, { start: 0, end: text.length }),
+    cut(source, lead) {
+      let match: TextSpan | undefined;
+      for (const term of lead ? [lead, ...terms] : terms) {
+        [match] = finderOf(term)(source, { start: 0, end: source.text.length }, 1);
+        if (match) break;
+      }
+      return cutAround(source, findAny, match);
+    },
+  };
 }

@@ -38,9 +38,13 @@ export function createThesaurus(rows: readonly ThesaurusRow[]): Thesaurus {
     if (isVerb)
       for (const form of verbForms(term.slice(0, -1))) add(form, { term, isVerb, related });
   }
+  const isNounWithParticle = (word: string): boolean =>
+    /^.[이가은는을를의]$/.test(word) && !!byForm.get(word.charAt(0))?.some(entry => !entry.isVerb);
   const closeRows = rows.filter(row => row.weight >= CLOSE);
   for (const [term, leading] of Object.entries(groupBy(closeRows, 'related'))) {
     if (term.length < 2 || term.includes(' ') || byForm.has(term)) continue;
+    // 돈이 is listed so as to find 돈, and must not hide that headword.
+    if (isNounWithParticle(term)) continue;
     const related = leading.map(row => ({ term, related: row.term, weight: BACKWARD_WEIGHT }));
     add(term, { term, isVerb: false, related: related.filter(row => !row.related.endsWith('다')) });
   }

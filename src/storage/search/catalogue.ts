@@ -1,46 +1,99 @@
-import type { SearchKind } from '../../domain/search/results';
+import type { RecordKind } from '../../domain/records';
 import type { Database } from '../database';
+import type { Library } from '../library';
 import { selectColumns } from './indexLookup';
 
-export type DocumentKind = Exclude<SearchKind, 'verse'> | 'phraseMemo';
+export const DOCUMENT_KINDS = [
+  'reflection',
+  'phraseMemo',
+  'summary',
+  'material',
+  'outline',
+] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
-export interface IndexedDocument {
-  id: number;
-  kind: DocumentKind;
-  updatedAt: number;
+/** The index's parts and documents as flat arrays. Held in memory, it spares each search a join. */
+export interface Catalogue {
+  /** By part id. Deleted parts stay, which is harmless: the index no longer gives their ids. */
+  slotOf: Map<number, number>;
+  /** By slot. */
+  parts: { ids: number[]; documents: number[]; positions: number[] };
+  /** By document id. A material whose text is here without it has no kind. */
+  documents: { kinds: (DocumentKind | undefined)[]; updatedAt: number[] };
+  /** How many parts there are now. */
+  partCount: number;
 }
 
-export interface IndexedPart {
-  id: number;
-  document: IndexedDocument;
-  position: number;
-}
-
-/** The indexed parts of live documents, by id. Held in memory, it spares each search a join. */
-export type Catalogue = ReadonlyMap<number, IndexedPart>;
-
-export async function readCatalogue(database: Database): Promise<Catalogue> {
-  const [[documentIds, kinds, times], [partIds, owners, positions]] = await Promise.all([
-    selectColumns<[number[], DocumentKind[], number[]]>(
-      database,
-      ['id', 'kind', 'updatedAt'],
-      'search_document WHERE updatedAt IS NOT NULL',
-    ),
+/** A part never changes and its id is never used again, so only the newer ones are read. */
+async function readNewParts(database: Database, catalogue: Catalogue): Promise<void> {
+  const { slotOf, parts } = catalogue;
+  const [[ids, documents, positions], [counted]] = await Promise.all([
     selectColumns<[number[], number[], number[]]>(
       database,
       ['id', 'document', 'position'],
-      'search_part',
+      'search_part WHERE id > ?',
+      [parts.ids[parts.ids.length - 1] ?? 0],
     ),
+    database.all<{ parts: number }>('SELECT count(*) AS parts FROM search_part'),
   ]);
-  const documents = new Map<number | undefined, IndexedDocument>();
-  documentIds.forEach((id, row) => {
-    const kind = kinds[row];
-    if (kind) documents.set(id, { id, kind, updatedAt: times[row] ?? 0 });
+  ids.forEach(id => slotOf.set(id, slotOf.size));
+  catalogue.partCount = counted?.parts ?? 0;
+  catalogue.parts = {
+    ids: parts.ids.concat(ids),
+    documents: parts.documents.concat(documents),
+    positions: parts.positions.concat(positions),
+  };
+}
+
+async function readDocuments(
+  database: Database,
+  { documents: { kinds, updatedAt } }: Catalogue,
+  kind: DocumentKind,
+): Promise<void> {
+  const [ids, times] = await selectColumns<[number[], number[]]>(
+    database,
+    ['id', 'updatedAt'],
+    // The index on kind would visit the rows in the random order of their record ids.
+    'search_document WHERE +kind = ? AND updatedAt IS NOT NULL',
+    [kind],
+  );
+  for (let id = kinds.indexOf(kind); id >= 0; id = kinds.indexOf(kind, id)) kinds[id] = undefined;
+  const length = (ids[ids.length - 1] ?? 0) + 1;
+  // Arrays with gaps are slow.
+  while (kinds.length < length) updatedAt[kinds.push(undefined) - 1] = 0;
+  ids.forEach((id, row) => {
+    kinds[id] = kind;
+    updatedAt[id] = times[row] ?? 0;
   });
-  const parts = new Map<number, IndexedPart>();
-  partIds.forEach((id, row) => {
-    const document = documents.get(owners[row]);
-    if (document) parts.set(id, { id, document, position: positions[row] ?? 0 });
-  });
-  return parts;
+}
+
+/** Gives the catalogue as of the library's last commit, reading only what may have changed. */
+export function followCatalogue(library: Library): () => Promise<Catalogue> {
+  const { database } = library;
+  const catalogue: Catalogue = {
+    slotOf: new Map(),
+    parts: { ids: [], documents: [], positions: [] },
+    documents: { kinds: [], updatedAt: [] },
+    partCount: 0,
+  };
+  const revisionsRead = new Map<string, number>();
+
+  async function ifChanged(kinds: readonly RecordKind[], read: () => Promise<void>): Promise<void> {
+    const revision = library.revision(kinds);
+    if (revisionsRead.get(kinds.join()) === revision) return;
+    await read();
+    revisionsRead.set(kinds.join(), revision);
+  }
+
+  async function update(): Promise<Catalogue> {
+    await ifChanged([...DOCUMENT_KINDS, 'materialText'], () => readNewParts(database, catalogue));
+    for (const kind of DOCUMENT_KINDS) {
+      await ifChanged([kind], () => readDocuments(database, catalogue, kind));
+    }
+    return catalogue;
+  }
+
+  // One at a time, or two would add the same parts.
+  let latest = Promise.resolve(catalogue);
+  return () => (latest = latest.then(update, update));
 }

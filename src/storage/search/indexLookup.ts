@@ -1,6 +1,8 @@
+import type { WeightedTerm } from '../../domain/search/meaning';
 import type { Term } from '../../domain/search/query';
+import type { Posting } from '../../domain/search/ranking';
 import { STARTS_WORD } from '../../domain/search/tokens';
-import type { Database } from '../database';
+import type { Database, SqlValue } from '../database';
 
 // Spellings hold only letters and digits, so nothing that the user types is read as syntax.
 function spellingExpression(spelling: string, fit: Term['fit']): string {
@@ -11,10 +13,11 @@ function spellingExpression(spelling: string, fit: Term['fit']): string {
   const anySpacing = (tokens: string[]): string => tokens.map(token => `"${token}"*`).join('+');
   if (fit === 'phrase') return anySpacing(pairs);
   const fromWordStart = anySpacing([pairs[0] + STARTS_WORD, ...pairs.slice(1)]);
-  return fit === 'start' ? fromWordStart : `${fromWordStart} OR "${pairs.join(' ')}"`;
+  const inside = `"${pairs.join(' ')}"`;
+  return { start: fromWordStart, inside, word: `${fromWordStart} OR ${inside}` }[fit];
 }
 
-export const matchExpression = ({ spellings, fit }: Term): string =>
+const matchExpression = ({ spellings, fit }: Term): string =>
   spellings.map(spelling => spellingExpression(spelling, fit)).join(' OR ');
 
 /**
@@ -25,7 +28,7 @@ export async function selectColumns<Columns extends unknown[][]>(
   database: Database,
   columns: readonly string[],
   from: string,
-  params?: readonly string[],
+  params?: readonly SqlValue[],
 ): Promise<Columns> {
   const arrays = columns.map(column => `json_group_array(${column})`).join(` || ',' || `);
   const [row] = await database.all<{ json: string }>(
@@ -35,14 +38,24 @@ export async function selectColumns<Columns extends unknown[][]>(
   return JSON.parse(`[${row?.json}]`) as Columns;
 }
 
-/** The ids of the index's rows that hold the term, ascending. */
+type Index = 'verse_index' | 'search_index';
+
+/** The ids of the index's rows that hold all the terms, ascending. */
 export async function lookUp(
   database: Database,
-  index: 'verse_index' | 'search_index',
-  term: Term,
+  index: Index,
+  ...terms: Term[]
 ): Promise<number[]> {
-  const [ids] = await selectColumns<[number[]]>(database, ['rowid'], `${index}(?)`, [
-    matchExpression(term),
-  ]);
+  const expression = terms.map(term => `(${matchExpression(term)})`).join(' AND ');
+  const [ids] = await selectColumns<[number[]]>(database, ['rowid'], `${index}(?)`, [expression]);
   return ids;
 }
+
+export const lookUpEach = (
+  database: Database,
+  index: Index,
+  terms: readonly WeightedTerm[],
+): Promise<Posting[]> =>
+  Promise.all(
+    terms.map(async term => ({ ...term, ids: await lookUp(database, index, term.term) })),
+  );

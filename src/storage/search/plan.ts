@@ -6,6 +6,8 @@ import { phraseOf, termOf, type Term } from '../../domain/search/query';
 export interface ExactPlan {
   words: Term[];
   phrase?: Term;
+  /** The query as one text. Wherever a text holds it, the first of `markedTerms` matches. */
+  literal: string;
 }
 
 /** Any term may occur, and the weights rank. */
@@ -18,6 +20,7 @@ export type Plan = ExactPlan | MeaningPlan;
 export const exactPlan = (words: readonly string[]): ExactPlan => ({
   words: uniq(words).map(word => termOf(word, 'word')),
   phrase: phraseOf(words),
+  literal: words.join(' '),
 });
 
 /** The terms to mark, in the order in which a snippet prefers them. */

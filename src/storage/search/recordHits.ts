@@ -1,129 +1,93 @@
 import keyBy from 'lodash/keyBy';
 import { fromVerseId } from '../../domain/bible/verseKey';
-import type { RecordKind, UserRecord } from '../../domain/records';
 import type { Term } from '../../domain/search/query';
 import type { Hit } from '../../domain/search/results';
-import { cutSnippet, markText, type MarkedText } from '../../domain/search/snippet';
-import type { Library } from '../library';
-import { LISTED } from '../database';
-import type { FoundDocument } from './recordSearch';
+import { SNIPPET_REACH, type Marker } from '../../domain/search/snippet';
+import { LISTED, type Database } from '../database';
+import { DOCUMENT_KINDS } from './catalogue';
 
-interface PartRow {
-  id: number;
-  /** Of the record that holds the part's text. */
-  kind: RecordKind;
-  recordId: string;
-  /** The same record, but for a piece of a material's text. */
-  documentId: string;
+export interface FoundPart {
+  partId: number;
+  /** The term to cut the snippet around. */
+  lead?: Term;
 }
 
-async function readRecords(library: Library, rows: readonly PartRow[]) {
-  async function read<Kind extends RecordKind>(
-    kind: Kind,
-    ids = rows.filter(row => row.kind === kind).map(row => row.recordId),
-  ): Promise<Record<string, UserRecord<Kind> | undefined>> {
-    if (ids.length === 0) return {};
-    return keyBy(await library.select(kind, `WHERE id IN ${LISTED}`, [JSON.stringify(ids)]), 'id');
+type PartRow = { partId: number; id: string; text: string } & (
+  | { kind: 'reflection'; title: string }
+  | { kind: 'phraseMemo'; verseId: string }
+  | { kind: 'summary'; book: number; chapter: number }
+  | { kind: 'material'; title: string; offset: number }
+  | { kind: 'outline'; book: number; chapter: number | null; verseId: string; endVerseId: string }
+);
+
+const ofItem = (field: string): string =>
+  `json_extract(outline.items, '$[' || max(part.position, 0) || '].${field}')`;
+
+/**
+ * Handing text to JavaScript is the main cost, so a piece ends soon after a sure match. One with
+ * a NUL is read whole, since `substr` would stop there.
+ */
+const PIECE_TEXT = `CASE WHEN instr(piece.text, char(0)) THEN piece.text
+  ELSE coalesce(substr(piece.text, 1, nullif(instr(piece.text, ?), 0) + ?), piece.text) END`;
+
+// Whole records would bring each reflection's HTML, and cost a query for each kind.
+const PART_ROWS = `
+  SELECT part.id AS partId, document.kind, document.recordId AS id,
+    coalesce(reflection.title, material.title) AS title,
+    coalesce(reflection.bodyText, phraseMemo.text, summary.bodyText, ${PIECE_TEXT},
+      ${ofItem('heading')}, '') AS text,
+    coalesce(piece.offset, 0) AS offset,
+    coalesce(summary.book, outline.book) AS book,
+    coalesce(summary.chapter, outline.chapter) AS chapter,
+    coalesce(phraseMemo.verseId, ${ofItem('startVerseId')}) AS verseId,
+    ${ofItem('endVerseId')} AS endVerseId
+  FROM search_part part JOIN search_document document ON document.id = part.document
+  ${DOCUMENT_KINDS.map(
+    kind => `LEFT JOIN ${kind} ON document.kind = '${kind}' AND ${kind}.id = document.recordId`,
+  ).join(' ')}
+  LEFT JOIN materialText piece ON part.kind = 'materialText' AND piece.id = part.recordId
+  WHERE part.id IN ${LISTED} AND document.updatedAt IS NOT NULL`;
+
+function toHit(row: PartRow, marker: Marker, lead: Term | undefined): Hit {
+  const { id, text } = row;
+  if (row.kind === 'outline') {
+    const { kind, book, chapter } = row;
+    const [start, end] = [fromVerseId(row.verseId), fromVerseId(row.endVerseId)];
+    return { kind, id, book, chapter, start, end, snippet: marker.mark(text) };
   }
-  const materialIds = rows
-    .filter(row => row.kind.startsWith('material'))
-    .map(row => row.documentId);
-  const [reflection, phraseMemo, summary, outline, materialText, material] = await Promise.all([
-    read('reflection'),
-    read('phraseMemo'),
-    read('summary'),
-    read('outline'),
-    read('materialText'),
-    read('material', materialIds),
-  ]);
-  return { reflection, phraseMemo, summary, outline, materialText, material };
-}
-
-type Records = Awaited<ReturnType<typeof readRecords>>;
-
-/** Nothing for a record that was deleted while the search ran. */
-function toHit(
-  row: PartRow,
-  position: number,
-  records: Records,
-  terms: readonly Term[],
-): Hit | undefined {
-  const id = row.documentId;
-  const around = (text: string): MarkedText =>
-    cutSnippet({ text: text.normalize('NFC') }, terms).runs;
+  const offset = row.kind === 'material' ? row.offset : 0;
+  const { runs: snippet, match } = marker.cut({ text, continues: offset > 0 }, lead);
   switch (row.kind) {
-    case 'reflection': {
-      const note = records.reflection[id];
-      return (
-        note && {
-          kind: row.kind,
-          id,
-          title: markText(note.title, terms),
-          snippet: around(note.bodyText),
-        }
-      );
-    }
-    case 'phraseMemo': {
-      const memo = records.phraseMemo[id];
-      return (
-        memo && { kind: row.kind, id, verse: fromVerseId(memo.verseId), snippet: around(memo.text) }
-      );
-    }
-    case 'summary': {
-      const summary = records.summary[id];
-      if (!summary) return undefined;
-      const { book, chapter, bodyText } = summary;
-      return { kind: row.kind, id, book, chapter, snippet: around(bodyText) };
-    }
-    case 'outline': {
-      const outline = records.outline[id];
-      const item = outline?.items[position];
-      if (!outline || !item) return undefined;
-      const { book, chapter } = outline;
-      const [start, end] = [fromVerseId(item.startVerseId), fromVerseId(item.endVerseId)];
+    case 'reflection':
+      return { kind: row.kind, id, title: marker.mark(row.title), snippet };
+    case 'phraseMemo':
+      return { kind: row.kind, id, verse: fromVerseId(row.verseId), snippet };
+    case 'summary':
+      return { kind: row.kind, id, book: row.book, chapter: row.chapter, snippet };
+    case 'material':
       return {
         kind: row.kind,
         id,
-        book,
-        chapter,
-        start,
-        end,
-        snippet: markText(item.heading, terms),
-      };
-    }
-    default: {
-      const material = records.material[id];
-      if (!material) return undefined;
-      const { text = '', offset = 0 } = records.materialText[row.recordId] ?? {};
-      const { runs, match } = cutSnippet({ text, continues: offset > 0 }, terms);
-      return {
-        kind: 'material',
-        id,
-        title: markText(material.title, terms),
-        snippet: runs,
+        title: marker.mark(row.title),
+        snippet,
         match: match && { start: offset + match.start, end: offset + match.end },
       };
-    }
   }
 }
 
-/** Reads the records of one page of documents and cuts their snippets. */
+/** Reads one page and cuts its snippets. What was deleted while the search ran is left out. */
 export async function readHits(
-  library: Library,
-  page: readonly FoundDocument[],
-  terms: readonly Term[],
+  database: Database,
+  page: readonly FoundPart[],
+  marker: Marker,
+  literal: string | undefined,
 ): Promise<Hit[]> {
   if (page.length === 0) return [];
-  const rows = await library.database.all<PartRow>(
-    `SELECT part.id, part.kind, part.recordId, document.recordId AS documentId
-     FROM search_part part JOIN search_document document ON document.id = part.document
-     WHERE part.id IN ${LISTED}`,
-    [JSON.stringify(page.map(({ part }) => part.id))],
-  );
-  const records = await readRecords(library, rows);
-  const rowsById = keyBy(rows, 'id');
-  return page.flatMap(({ part, lead }) => {
-    const row = rowsById[part.id];
-    return (row && toHit(row, part.position, records, lead ? [lead, ...terms] : terms)) ?? [];
+  const partIds = JSON.stringify(page.map(({ partId }) => partId));
+  const params = [literal ?? null, (literal?.length ?? 0) + SNIPPET_REACH, partIds];
+  const rows = keyBy(await database.all<PartRow>(PART_ROWS, params), 'partId');
+  return page.flatMap(({ partId, lead }) => {
+    const row = rows[partId];
+    return row ? toHit(row, marker, lead) : [];
   });
 }

@@ -36,8 +36,6 @@ const PARTS: { [Kind in RecordKind]?: (fields: RecordFields[Kind]) => Part[] } =
   materialText: ({ offset, text }) => [[offset, text]],
 };
 
-export const isSearchedKind = (kind: RecordKind): boolean => kind in PARTS;
-
 type Version<Kind extends RecordKind> = RecordFields[Kind] & { updatedAt: number };
 
 interface Entry {
@@ -53,6 +51,8 @@ function entryOf<Kind extends RecordKind>(kind: Kind, id: string, fields: Versio
   return { document: ['material', materialId], parts, continues: offset > 0 };
 }
 
+// Each insert has VALUES and one row. An INSERT … SELECT opens a savepoint, at which FTS5 writes
+// out all that it has gathered, and merging those small segments costs more than the indexing.
 function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
   return [
     {
@@ -62,8 +62,8 @@ function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
     ...entry.parts.flatMap(([position, text]) => [
       {
         sql: `INSERT INTO search_part (document, kind, recordId, position)
-              SELECT id, ?, ?, ? FROM search_document WHERE kind = ? AND recordId = ?`,
-        params: [kind, id, position, ...entry.document],
+              VALUES ((SELECT id FROM search_document WHERE kind = ? AND recordId = ?), ?, ?, ?)`,
+        params: [...entry.document, kind, id, position],
       },
       {
         sql: 'INSERT INTO search_index (rowid, tokens) VALUES (last_insert_rowid(), ?)',
@@ -76,9 +76,9 @@ function addParts(kind: RecordKind, id: string, entry: Entry): Statement[] {
 // The index keeps no copy of its text, so SQLite must be told the tokens that it is to forget.
 function forgetTokens(kind: RecordKind, id: string, entry: Entry): Statement[] {
   return entry.parts.map(([position, text]) => ({
-    sql: `INSERT INTO search_index (search_index, rowid, tokens)
-          SELECT 'delete', id, ? FROM search_part WHERE kind = ? AND recordId = ? AND position = ?`,
-    params: [indexTokens(text, entry.continues), kind, id, position],
+    sql: `INSERT INTO search_index (search_index, rowid, tokens) VALUES ('delete',
+            (SELECT id FROM search_part WHERE kind = ? AND recordId = ? AND position = ?), ?)`,
+    params: [kind, id, position, indexTokens(text, entry.continues)],
   }));
 }
 
@@ -92,7 +92,7 @@ export function reindexStatements<Kind extends RecordKind>(
   before: Version<Kind> | undefined,
   after: Version<Kind> | undefined,
 ): Statement[] {
-  if (!isSearchedKind(kind)) return [];
+  if (!(kind in PARTS)) return [];
   const [old, next] = [before, after].map(version => version && entryOf(kind, id, version));
   const statements: Statement[] = [];
   if (!isEqual(old, next)) {

@@ -116,6 +116,26 @@ test('a hit leads to its section, or to its place in the material', async () => 
   expect(await idsOf(search, '물가 강해 초장')).toEqual(['d']);
 });
 
+test('a match after a NUL in a material is marked', async () => {
+  const { search, library } = await openTestSearch([]);
+  await library.write([material('d', '강해'), ...pieces('d', '초장\0 선한 목자')]);
+  expect(await hitsOf(search, '목자')).toMatchObject([{ match: { start: 7, end: 9 } }]);
+});
+
+test('results follow a change that leaves the words alone', async () => {
+  const { search, library } = await openTestSearch([]);
+  await library.write([summary('a', '목자'), summary('b', '목자'), ...pieces('d', '목자')]);
+  expect(await idsOf(search, '목자')).toEqual(['b', 'a']);
+  const [version] = await library.versions([{ kind: 'summary', id: 'a' }]);
+  const later = { updatedAt: version.updatedAt + 1000, vector: { ...version.vector, other: 1 } };
+  await library.receive([{ ...version, ...later }], { queue: false });
+  await library.write([material('d', '강해')]);
+  const twice = await Promise.all([idsOf(search, '목자'), idsOf(search, '목자', true)]);
+  expect(twice).toEqual(Array(2).fill(['a', 'b', 'd']));
+  await library.write([{ kind: 'material', id: 'd', deleted: true }]);
+  expect(await idsOf(search, '목자')).toEqual(['a', 'b']);
+});
+
 test('the count covers what the page leaves out', async () => {
   const { search, library } = await openTestSearch([]);
   await library.write(Array.from({ length: 60 }, (_, index) => memo(`m${index}`, '목자')));

@@ -1,73 +1,94 @@
 import keyBy from 'lodash/keyBy';
-import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
 import { toVerseId, type VerseKey } from '../../domain/bible/verseKey';
-import { rankVerses, scoreUnits } from '../../domain/search/ranking';
+import { fameOf, rankVerses, scoreUnits, type Slots } from '../../domain/search/ranking';
 import type { ResultGroup } from '../../domain/search/results';
-import { markText } from '../../domain/search/snippet';
+import type { Marker } from '../../domain/search/snippet';
 import { LISTED, type Database } from '../database';
-import { lookUp, selectColumns } from './indexLookup';
-import { markedTerms, type ExactPlan, type MeaningPlan, type Plan } from './plan';
+import { lookUp, lookUpEach, selectColumns } from './indexLookup';
+import type { ExactPlan, MeaningPlan, Plan } from './plan';
+import { remember } from './remember';
 
 const VERSES_IN_THE_BIBLE = 31_000;
 
-function intersectAscending(a: VerseKey[], b: VerseKey[]): VerseKey[] {
-  let next = 0;
-  return a.filter(key => {
-    while ((b[next] ?? Infinity) < key) next++;
-    return b[next] === key;
-  });
+interface Page {
+  count: number;
+  keys: VerseKey[];
 }
 
-async function findExactly(database: Database, { words, phrase }: ExactPlan): Promise<VerseKey[]> {
-  const lists = await Promise.all(words.map(word => lookUp(database, 'verse_index', word)));
-  const keys = lists.reduce(intersectAscending);
-  if (!phrase || keys.length === 0) return keys;
-  const withPhrase = new Set(await lookUp(database, 'verse_index', phrase));
-  return partition(keys, key => withPhrase.has(key)).flat();
+/** Every verse, by slot. */
+interface VerseTable {
+  keys: VerseKey[];
+  fame: number[];
+  slotOf: Slots;
 }
 
-async function findByMeaning(database: Database, { weighted }: MeaningPlan): Promise<VerseKey[]> {
-  const postings = await Promise.all(
-    weighted.map(async term => ({
-      ...term,
-      units: await lookUp(database, 'verse_index', term.term),
-    })),
-  );
-  const scores = scoreUnits(postings, VERSES_IN_THE_BIBLE);
-  const [keys, votes] = await selectColumns<[number[], number[]]>(
+async function readVerseTable(database: Database): Promise<VerseTable> {
+  const [keys, votes] = await selectColumns<[VerseKey[], number[]]>(
     database,
     ['key', 'votes'],
-    `verse WHERE key IN ${LISTED}`,
-    [JSON.stringify([...scores.keys()])],
+    'verse',
   );
-  return rankVerses(scores, new Map(keys.map((key, index) => [key, votes[index] ?? 0])));
+  const slotOf = new Map<VerseKey, number>();
+  keys.forEach((key, slot) => slotOf.set(key, slot));
+  return { keys, fame: votes.map(fameOf), slotOf };
+}
+
+async function findExactly(database: Database, plan: ExactPlan, limit: number): Promise<Page> {
+  const keys = await lookUp(database, 'verse_index', ...plan.words);
+  const count = keys.length;
+  if (!plan.phrase || count < 2) return { count, keys: keys.slice(0, limit) };
+  const withWords = new Set(keys);
+  const first = (await lookUp(database, 'verse_index', plan.phrase)).filter(key =>
+    withWords.has(key),
+  );
+  return { count, keys: [...new Set([...first, ...keys.slice(0, limit)])].slice(0, limit) };
+}
+
+async function findByMeaning(
+  database: Database,
+  { keys, fame, slotOf }: VerseTable,
+  plan: MeaningPlan,
+  limit: number,
+): Promise<Page> {
+  const postings = await lookUpEach(database, 'verse_index', plan.weighted);
+  const relevance = scoreUnits(postings, slotOf, VERSES_IN_THE_BIBLE);
+  return {
+    count: sumBy(relevance.groups, ({ slots }) => slots.length),
+    keys: rankVerses(relevance, fame, limit).flatMap(slot => keys[slot] ?? []),
+  };
+}
+
+export interface VerseSearch {
+  find(plan: Plan, marker: Marker, limit?: number): Promise<ResultGroup>;
+  prepareMeaning(): Promise<unknown>;
 }
 
 /** Searches the KRV in the Bible database. */
-export async function searchVerses(
-  database: Database,
-  plan: Plan,
-  limit = 0,
-): Promise<ResultGroup> {
-  const keys = await ('weighted' in plan
-    ? findByMeaning(database, plan)
-    : findExactly(database, plan));
-  const shown = keys.slice(0, limit);
-  const rows = keyBy(
-    await database.all<{ key: VerseKey; text: string }>(
-      `SELECT key, text FROM verse WHERE key IN ${LISTED}`,
-      [JSON.stringify(shown)],
-    ),
-    'key',
-  );
-  const terms = markedTerms(plan);
-  const hits = shown
-    .flatMap(key => rows[key] ?? [])
-    .map(row => ({
-      kind: 'verse' as const,
-      id: toVerseId(row.key),
-      verse: row.key,
-      snippet: markText(row.text, terms),
-    }));
-  return { kind: 'verse', count: keys.length, hits };
+export function createVerseSearch(database: Database): VerseSearch {
+  const table = remember(() => readVerseTable(database));
+  return {
+    prepareMeaning: table,
+    async find(plan, marker, limit = 0) {
+      const { count, keys } = await ('weighted' in plan
+        ? findByMeaning(database, await table(), plan, limit)
+        : findExactly(database, plan, limit));
+      const rows = keyBy(
+        await database.all<{ key: VerseKey; text: string }>(
+          `SELECT key, text FROM verse WHERE key IN ${LISTED}`,
+          [JSON.stringify(keys)],
+        ),
+        'key',
+      );
+      const hits = keys
+        .flatMap(key => rows[key] ?? [])
+        .map(row => ({
+          kind: 'verse' as const,
+          id: toVerseId(row.key),
+          verse: row.key,
+          snippet: marker.mark(row.text.normalize('NFC')),
+        }));
+      return { kind: 'verse', count, hits };
+    },
+  };
 }
