@@ -40,18 +40,27 @@ test('acceptance 10: two tags that share two items are related with weight 2', a
     '소망1',
   ]);
 
-  await app.tap('Faith, 함께 2');
+  await app.tap('Faith 2 항목에 함께');
   await app.tap('이름 바꾸기');
   await app.field('이름').fill(' 은혜');
   await app.confirm('합치기');
   await app.tap(/^하나/);
   await expect(app.field(/^태그/)).toHaveValue('은혜');
   await app.tap('#은혜');
+  await app.tap('이름 바꾸기');
+  await app.field('이름').fill('은총, 사랑');
+  await expect(app.text('쉼표를 쓸 수 없습니다')).toBeVisible();
+  await app.field('이름').fill('은총');
+  await app.confirm('저장');
+  await app.tap('뒤로');
+  await app.save();
+  await app.tap(/^하나/);
+  await app.tap('#은총');
   await app.tap('삭제');
   await app.confirm('삭제');
   await app.tap('뒤로');
   await expect(app.button(/^소망 ?1$/)).toBeVisible();
-  await expect(app.button(/^은혜/)).toBeHidden();
+  await expect(app.button(/^은[혜총]/)).toBeHidden();
 });
 
 test('folders nest, take notes, and can be renamed and deleted without losing one', async ({

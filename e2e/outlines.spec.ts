@@ -131,7 +131,6 @@ test('pasting shows what it did not understand, and a draft survives a reload', 
   await expect(app.button('뒤에 추가')).toBeEnabled();
   await app.tap('취소');
   await app.restart();
-  await app.tap('개요');
   await expect(app.text('쓰던 내용을 되살렸습니다')).toBeVisible();
   expect(await copied(app)).toBe(ROMANS_8);
   await app.tap('뒤로');
@@ -152,12 +151,12 @@ test('a book outline shows in its chapters, on its page and in the picker', asyn
   await app.menu('책 개요');
   await app.tap('개요 쓰기');
   await app.field('Ⅰ. 제목').fill('복음');
-  await app.tap('로마서 6장');
+  await app.tap('로마서 6 장');
   await app.field('Ⅱ. 제목').fill('새 삶');
   await app.save();
   await expect(app.text('16장 중 1장에 개요가 있습니다')).toBeVisible();
-  await expect(app.button('로마서 12장, 개요 있음')).toBeVisible();
-  await app.tap('로마서 8장');
+  await expect(app.button('로마서 12 장, 개요 있음')).toBeVisible();
+  await app.tap('로마서 8 장');
   await expect(page.getByTestId('outline-card')).toContainText('로마서 › 새 삶, 6–16장');
   await expect(app.text('Ⅱ. 새 삶 (계속)')).toBeVisible();
   await page.getByTestId('pick-chapter-a').click();

@@ -50,7 +50,7 @@ test('the picker takes taps and typing, and explains an impossible place', async
   await app.title('a').click();
   await app.field('성경 구절').fill('ㅅㅍ');
   await app.tap('시편');
-  await app.tap('시편 3편');
+  await app.tap('시편 3 편');
   await expect(app.verse('PSA.3.1')).toContainText('압살롬을 피할 때에');
 });
 

@@ -105,7 +105,6 @@ test('a reload brings the draft back, and so does an update from plain-text draf
   await app.tap('뒤로');
   await app.confirm('취소');
   await app.restart();
-  await open('GEN.1.1');
   await expect(app.field('내용')).toHaveText('쓰던 글');
   await app.save();
   await open('GEN.1.2');

@@ -18,6 +18,7 @@ export const setUp = {
       'dist/.built',
       ['src', 'web', 'vite.config.mts', 'package-lock.json', 'data/build/bible.json'],
       () => run('vite build --logLevel error'),
+      process.env.GOOGLE_CLIENT_ID,
     ),
 
   /** Node's SQLite driver, compiled around the very SQLite that the phone app ships. */

@@ -29,8 +29,8 @@ function digest(inputs) {
 }
 
 /** Does the work unless `stamp` shows that it was done for these very inputs. */
-export function whenChanged(stamp, inputs, work) {
-  const now = `${digest(inputs)} ${process.versions.modules}`;
+export function whenChanged(stamp, inputs, work, setting = '') {
+  const now = `${digest(inputs)} ${process.versions.modules}${setting}`;
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === now) return;
   work();
   mkdirSync(dirname(stamp), { recursive: true });

@@ -1,8 +1,9 @@
+import { newWriter } from '../src/domain/ids';
 import { textToHtml } from '../src/domain/richText';
 import { openLibrary } from '../src/storage/openLibrary';
 import { openNodeDatabase } from '../tools/nodeDatabase';
 
-export const emptyLibrary = (now?) => openLibrary(openNodeDatabase(), 'test-device', now);
+export const emptyLibrary = (now?) => openLibrary(openNodeDatabase(), newWriter(), now);
 
 /** The change that saves a reflection, titled by its id. */
 export const reflection = (id, { bodyText = '', ...fields } = {}) => ({

@@ -54,7 +54,9 @@ export async function playHistory(seed, inTurn) {
       remove: mayCrash(device, cloud.remove),
     };
     const now = () => world.time + device.skew;
-    const start = async () => (device.library = await openLibrary(database, name, now));
+    let starts = 0;
+    const start = async () =>
+      (device.library = await openLibrary(database, `${name}${starts++}`, now));
     device.close = sqlite.close;
     device.sync = async () => {
       device.syncing = true;

@@ -27,7 +27,7 @@ function drive(page) {
     },
     async restart() {
       await page.reload();
-      await page.getByRole('tab').first().waitFor();
+      await page.getByRole('button').first().waitFor();
     },
     /** The first verse of which a pane shows more than a sliver. */
     topVerse: side =>

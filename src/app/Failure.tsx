@@ -2,12 +2,13 @@ import i18next from 'i18next';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { NewerDatabaseError } from '../storage/migrations';
 import { EmptyState } from '../ui/blocks/lists';
+import { describeFailure } from '../ui/blocks/toasts';
 
 export function Failure({ error }: { error: unknown }): ReactElement {
   const text =
     error instanceof NewerDatabaseError
       ? i18next.t('common.newerDatabase')
-      : i18next.t('common.cannotOpen', { cause: String(error) });
+      : i18next.t('common.cannotOpen', { cause: describeFailure(error) });
   return <EmptyState text={text} />;
 }
 

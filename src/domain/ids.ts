@@ -6,6 +6,9 @@ const NAMESPACE = '6f0c1d5e-8a47-4b1b-9c53-2d7e4a90b3f1';
 
 export const newId = (): string => v4();
 
+/** New at each start: a name that was stored would be copied with a profile or a backup. */
+export const newWriter = (): string => v4().slice(-12);
+
 /** The same id for the same name, on every device. */
 export const derivedId = (name: string): string => v5(name, NAMESPACE);
 

@@ -73,7 +73,7 @@ export const RECORD_KINDS = [
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
-/** For each device, how many of its edits a version includes. */
+/** For each writer, how many of its edits a version includes. */
 export type VersionVector = Readonly<Record<string, number>>;
 
 export interface RecordStamp {

@@ -11,7 +11,7 @@ export const spellVector = (vector: VersionVector): string =>
 
 /**
  * Whether `later` is `earlier`, or was written in knowledge of it. Time must agree with the vectors:
- * a device that was restored from an old copy counts the same edits twice.
+ * in a format-1 database that was copied, both copies counted under one name.
  */
 export function includes(later: RecordStamp, earlier: RecordStamp): boolean {
   if (!covers(later.vector, earlier.vector)) return false;

@@ -46,7 +46,7 @@ export function createImporter(
     extractStatus: RecordFields['material']['extractStatus'],
     extractError: string | null = null,
   ): Promise<void> =>
-    library.write([{ kind: 'material', id, patch: { extractStatus, extractError } }]);
+    library.write([{ kind: 'material', id, patch: { extractStatus, extractError }, yields: true }]);
 
   function pauses(id: string, from: number, to: number): Pause {
     let lastPause = 0;
@@ -91,6 +91,8 @@ export function createImporter(
       if (!next) break;
       await extract(next);
     }
+    // Here too, since without a cloud nothing else purges.
+    await library.purge();
     await library.write((await leftovers(database)).map(key => ({ ...key, deleted: true })));
   }
 

@@ -6,7 +6,30 @@ import initSqlite, {
 import type { Statement } from '../storage/database';
 import type { DatabaseName, DatabaseReply, DatabaseRequest } from './databaseProtocol';
 
+const USER_CACHE_KB = 64_000;
+
 let databases: Record<DatabaseName, Database>;
+
+const POOL = {
+  name: 'bible-study-notes',
+  // Otherwise the library answers any failure to open its files by deleting them all.
+  preserveOnInitFailure: true,
+  forceReinitIfPreviouslyFailed: true,
+};
+const RETRY = { times: 30, afterMs: 100 };
+
+/** The worker of a page that was just closed or reloaded holds the files a moment longer. */
+async function openPool(): Promise<SAHPoolUtil> {
+  const sqlite = await initSqlite();
+  for (let tries = 1; ; tries++) {
+    try {
+      return await sqlite.installOpfsSAHPoolVfs(POOL);
+    } catch (error) {
+      if (tries === RETRY.times) throw error;
+      await new Promise(resolve => setTimeout(resolve, RETRY.afterMs));
+    }
+  }
+}
 
 /** The pool lists a file only once its import is whole, so an interrupted copy is redone. */
 async function installBible(pool: SAHPoolUtil, url: string, version: string): Promise<string> {
@@ -41,9 +64,10 @@ function runAll(database: Database, statements: readonly Statement[]): void {
 
 async function answer(request: DatabaseRequest): Promise<unknown[]> {
   if (request.action === 'open') {
-    const pool = await (await initSqlite()).installOpfsSAHPoolVfs({ name: 'bible-study-notes' });
+    const pool = await openPool();
     const bible = await installBible(pool, request.bibleUrl, request.bibleVersion);
     databases = { bible: new pool.OpfsSAHPoolDb(bible), user: new pool.OpfsSAHPoolDb('/user.db') };
+    databases.user.exec(`PRAGMA cache_size = -${USER_CACHE_KB}`);
     return [];
   }
   const database = databases[request.name];

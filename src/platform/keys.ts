@@ -8,3 +8,6 @@ export function onDismiss(dismiss: () => void): () => void {
   const back = BackHandler.addEventListener('hardwareBackPress', () => (dismiss(), true));
   return () => back.remove();
 }
+
+/** The navigator takes a phone's back button and gesture itself. */
+export const onBrowserBack: (goBack: () => void) => () => void = () => () => undefined;

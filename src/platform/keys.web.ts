@@ -11,3 +11,17 @@ export function onKey(handle: (key: string) => void): () => void {
 
 export const onDismiss = (dismiss: () => void): (() => void) =>
   onKey(key => key === 'Escape' && dismiss());
+
+/** Makes the browser's Back close a screen, by keeping one spare entry in its history. */
+export function onBrowserBack(goBack: () => void): () => void {
+  const keepSpare = (): void => void (history.state === 'spare' || history.pushState('spare', ''));
+  function handle(): void {
+    // A link to a passage moves through the history too.
+    if (location.hash) return;
+    keepSpare();
+    goBack();
+  }
+  keepSpare();
+  addEventListener('popstate', handle);
+  return () => removeEventListener('popstate', handle);
+}

@@ -48,12 +48,15 @@ export const saveBackup = async (library: Library): Promise<boolean> =>
   saveText(`bible-study-notes-${dayjs().format('YYYY-MM-DD')}.json`, await makeBackup(library));
 
 /** False if the user cancelled. */
-export async function pickAndRestore(library: Library): Promise<boolean> {
+export async function pickAndRestore(
+  library: Library,
+  onProgress: (shareDone: number) => void,
+): Promise<boolean> {
   const files = await pickFiles('file');
   try {
     for (const file of files) {
       if (file.size > MAX_BACKUP_BYTES) throw new BatchError('tooLarge');
-      await restoreBackup(library, await file.text());
+      await restoreBackup(library, await file.text(), onProgress);
     }
   } finally {
     await Promise.all(files.map(file => file.release()));

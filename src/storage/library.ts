@@ -24,6 +24,8 @@ export interface Removal {
 export type Change = (Save | Patch | Removal) & {
   /** The `wordingOf` the record that an editor opened. Other words found there are a conflict. */
   basedOn?: string;
+  /** The app's own bookkeeping, dated so that any edit by the user elsewhere wins over it. */
+  yields?: boolean;
 };
 
 export interface LibraryEvent {

@@ -50,6 +50,8 @@ const SECOND_SCHEMA = [
     kind => `INSERT OR IGNORE INTO item_tag
              SELECT value, ${kind}.id FROM ${kind}, json_each(tagIds) WHERE deleted = 0`,
   ),
+  `CREATE INDEX verse_link_long ON verse_link (kind, startKey, endKey)
+   WHERE startKey / 1000 <> endKey / 1000`,
   'DROP INDEX reflection_updated',
   ...['reflection', 'summary'].map(
     kind => `CREATE INDEX ${kind}_listed ON ${kind} (deleted, updatedAt, folderId, id)`,
@@ -66,8 +68,8 @@ const SECOND_SCHEMA = [
      deleted INTEGER, PRIMARY KEY (recordId, kind, batch)) WITHOUT ROWID`,
   'CREATE INDEX batch_record_batch ON batch_record (batch)',
   'ALTER TABLE material_file ADD COLUMN attempts INTEGER NOT NULL DEFAULT 0',
-  'CREATE TABLE sync_state (salt TEXT, account TEXT, lastSyncAt INTEGER)',
-  'INSERT INTO sync_state (salt) VALUES (hex(randomblob(8)))',
+  'CREATE TABLE sync_state (account TEXT, lastSyncAt INTEGER)',
+  'INSERT INTO sync_state DEFAULT VALUES',
 ].map(sql => ({ sql }));
 
 /** Never edit a released migration: add the next one. */

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { derivedId } from '../domain/ids';
 import type { RecordKey, RecordKind, UserRecord } from '../domain/records';
 import type { Database, SqlValue } from './database';
 import type { Library, LibraryEvent } from './library';
@@ -9,22 +8,13 @@ import { fromRow, type Row } from './records/rows';
 
 const TOMBSTONE_DAYS = 30;
 
-/**
- * `device` is kept outside the database, and the salt inside it. So neither a database that was
- * copied to another device nor an emptied one counts its edits under an old name.
- */
-async function writerName(database: Database, device: string): Promise<string> {
-  const [state] = await database.all<{ salt: string }>('SELECT salt FROM sync_state');
-  return derivedId(`${device}/${state?.salt}`).slice(-12);
-}
-
+/** `writer` names the edits in version vectors, so no two open libraries may share it. */
 export async function openLibrary(
   database: Database,
-  device: string,
+  writer: string,
   now: () => number = Date.now,
 ): Promise<Library> {
   await migrate(database);
-  const writer = await writerName(database, device);
   const listeners = new Set<(event: LibraryEvent) => void>();
   const commits = new Map<RecordKind, number>();
   let lastWrite: Promise<unknown> = Promise.resolve();
@@ -85,8 +75,13 @@ export async function openLibrary(
       }),
     purge: () =>
       inTurn(async commit => {
+        // A material's text is deleted only once the material itself has had its 30 days.
         const before = dayjs(now()).subtract(TOMBSTONE_DAYS, 'day').valueOf();
-        for (const key of await load(commit, 'tombstone WHERE since <= ?', [before])) {
+        for (const key of await load(
+          commit,
+          "tombstone WHERE since <= ? OR kind = 'materialText'",
+          [before],
+        )) {
           commit.purge(key);
         }
       }),

@@ -5,7 +5,7 @@ import { batchPieces, encodeVersion, parseBatch } from './batch';
 import { READ_AT_ONCE } from './upload';
 
 export const MAX_BACKUP_BYTES = 500 * 1024 * 1024;
-const RESTORED_AT_ONCE = 1000;
+const RESTORED_AT_ONCE = 500;
 
 /** Everything but the imported files, as the pieces of one batch. */
 export async function makeBackup(library: Library): Promise<string[]> {
@@ -18,8 +18,14 @@ export async function makeBackup(library: Library): Promise<string[]> {
 }
 
 /** Merges as sync does, once the whole file has proved sound. Restoring twice changes nothing. */
-export async function restoreBackup(library: Library, text: string): Promise<void> {
-  for (const versions of chunk(parseBatch(text), RESTORED_AT_ONCE)) {
+export async function restoreBackup(
+  library: Library,
+  text: string,
+  onProgress?: (shareDone: number) => void,
+): Promise<void> {
+  const parts = chunk(parseBatch(text), RESTORED_AT_ONCE);
+  for (const [index, versions] of parts.entries()) {
+    onProgress?.(index / parts.length);
     await library.receive(versions, { queue: true });
   }
   await library.settle();

@@ -6,6 +6,8 @@ export const CLOUD_PROBLEMS = {
   /** Access has run out, and only a click can renew it. */
   expired: 'disabled',
   full: 'error',
+  /** A rate limit, or a fault of the server's. */
+  busy: 'error',
   refused: 'error',
 } as const;
 

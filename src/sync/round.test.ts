@@ -5,8 +5,10 @@ import { wordingOf } from '../domain/conflicts';
 import { RECORD_KINDS } from '../domain/records';
 import { countTags, findOrCreateTags, readTags, renameTag } from '../storage/queries/labels';
 import { adoptAccount } from '../storage/queries/ledger';
+import { deleteMaterial, readMaterialText } from '../storage/queries/materials';
 import { makeBackup, restoreBackup } from './backup';
 import { encodeVersion, toCloudFile } from './batch';
+import { CloudError } from './cloudStore';
 import { OtherAccountError, syncRound } from './round';
 import { createMemoryStore } from './stores/memoryStore';
 
@@ -158,6 +160,7 @@ test('after 30 days deleted text is gone from the devices and the cloud, for goo
   files.set(oldName, oldText);
   await syncAll();
   expect(await a.notes()).toEqual(['kept=kept']);
+  expect(await traces()).toEqual([false, false]);
 });
 
 test('damaged and newer files are reported, kept, and block nothing', async () => {
@@ -182,6 +185,40 @@ test('damaged and newer files are reported, kept, and block nothing', async () =
   expect(await b.notes()).toEqual(['good=good']);
   expect([...b.unreadable.values()]).toEqual(['damaged', 'damaged', 'newer']);
   expect(files.size).toBe(5);
+});
+
+test('a file that the cloud refuses to give holds up nothing', async () => {
+  const { a, b, files } = await account();
+  for (const id of ['refused', 'good']) await a.write(note(id, id)).then(a.sync);
+  const [[refused], { get }] = [files.keys(), b.store];
+  b.store.get = name => (name === refused ? Promise.reject(new CloudError('refused')) : get(name));
+  await b.write(note('sent', 'sent'));
+  await b.sync();
+  expect([await b.notes(), b.unreadable.size, files.size]).toEqual([
+    ['good=good', 'sent=sent'],
+    1,
+    3,
+  ]);
+});
+
+test('the end of an extraction undoes no edit made elsewhere, and a delete that loses no text', async () => {
+  const { a, b, syncAll } = await account();
+  const material = { kind: 'material', id: 'm' };
+  const file = { fileType: 'pdf', fileName: 'a.pdf', sizeBytes: 1, extractError: null, tagIds: [] };
+  await a.write(
+    { ...material, fields: { ...file, title: 'first', extractStatus: 'extracting' } },
+    { kind: 'materialText', id: 't', fields: { materialId: 'm', offset: 0, text: '본문' } },
+  );
+  await syncAll();
+  await b.write({ ...material, patch: { title: 'typed' } });
+  await a.write({ ...material, patch: { extractStatus: 'done' }, yields: true });
+  await syncAll();
+  expect(await a.library.get('material', 'm')).toMatchObject({ title: 'typed' });
+  await deleteMaterial(a.library, 'm');
+  await b.write({ ...material, patch: { title: 'kept' } });
+  await syncAll();
+  expect(await a.library.get('material', 'm')).toMatchObject({ title: 'kept' });
+  expect(await readMaterialText(a.library, 'm')).toBe('본문');
 });
 
 test('received HTML is cleaned, and a long title is kept whole', async () => {

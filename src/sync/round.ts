@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import zip from 'lodash/zip';
 import type { Library } from '../storage/library';
 import {
   adoptAccount,
@@ -34,6 +35,13 @@ async function checkAccount(library: Library, store: CloudStore): Promise<void> 
   else if (!status.accounts.includes(account)) throw new OtherAccountError(present);
 }
 
+/** One file that the cloud will not give holds up no other. */
+const download = (store: CloudStore, name: string, unreadable: Unreadable) =>
+  store.get(name).catch((error: unknown) => {
+    if (!(error instanceof CloudError) || error.problem !== 'refused') throw error;
+    return void unreadable.set(name, 'damaged');
+  });
+
 async function apply(library: Library, file: CloudFile, unreadable: Unreadable): Promise<void> {
   try {
     const versions = parseCloudFile(file);
@@ -51,10 +59,8 @@ async function pull(library: Library, store: CloudStore, unreadable: Unreadable)
   for (const name of unreadable.keys()) if (!fresh.includes(name)) unreadable.delete(name);
   const wanted = fresh.filter(name => isBatchName(name) && !unreadable.has(name));
   for (const names of chunk(wanted, DOWNLOADS_AT_ONCE)) {
-    const files = await Promise.all(
-      names.map(async name => [name, await store.get(name)] as const),
-    );
-    for (const [name, text] of files) {
+    const texts = await Promise.all(names.map(name => download(store, name, unreadable)));
+    for (const [name = '', text] of zip(names, texts)) {
       if (text !== undefined) await apply(library, { name, text }, unreadable);
     }
   }

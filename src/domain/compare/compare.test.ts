@@ -89,3 +89,16 @@ test('the rows hold every verse exactly once, whatever matches', () => {
     expect((await compare('PSA.1-PSA.150', 'JHN.1')).relation).toBe('tooLong');
   });
 });
+
+test('two passages of one chapter are paired with each other, not with themselves', async () => {
+  const side = id => ({ translation: 'krv', passage: parsePassageId(id) });
+  const bible = await builtBible();
+  const pairs = async (a, b) =>
+    (await loadComparison(bible, side(a), side(b))).matches.map(
+      m => `${toVerseId(m.a)} ${toVerseId(m.b)}`,
+    );
+  const apart = await pairs('MAT.6.2-MAT.6.4', 'MAT.6.16-MAT.6.18');
+  expect(apart).toEqual(expect.arrayContaining(['MAT.6.2 MAT.6.16', 'MAT.6.4 MAT.6.18']));
+  expect(apart).not.toContain('MAT.6.2 MAT.6.2');
+  expect(await pairs('MAT.6.2-MAT.6.4', 'MAT.6')).toContain('MAT.6.2 MAT.6.2');
+});

@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
@@ -64,7 +65,7 @@ export function evenLight(picture: Picture): Picture {
 /** A part of a picture on a white margin, as a PGM file. */
 export function cropToPgm({ width, grey }: Picture, box: Box, margin: number): Uint8Array {
   const [wide, high] = [box.right - box.left + 2 * margin, box.bottom - box.top + 2 * margin];
-  const header = new TextEncoder().encode(`P5 ${wide} ${high} 255\n`);
+  const header = strToU8(`P5 ${wide} ${high} 255\n`);
   const file = new Uint8Array(header.length + wide * high).fill(255);
   file.set(header);
   for (let y = box.top; y < box.bottom; y++) {

@@ -31,6 +31,9 @@
     serif;
   cursor: pointer;
 }
+.rich-text button::before {
+  content: attr(data-face);
+}
 .rich-text button.italic {
   font-style: italic;
 }

@@ -50,7 +50,8 @@ export function mountEditor(
     const [face, toggle] = BUTTONS[format];
     const button = toolbar.appendChild(document.createElement('button'));
     const title = formatLabels[format];
-    Object.assign(button, { className: format, textContent: face, title, ariaLabel: title });
+    Object.assign(button, { className: format, title, ariaLabel: title });
+    button.dataset.face = face;
     // The keyboard stays open and the selection stays put.
     button.onmousedown = event => event.preventDefault();
     button.onclick = () => toggle(editor.chain().focus()).run();

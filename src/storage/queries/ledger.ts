@@ -20,12 +20,16 @@ export interface SyncMemory {
 const EVERY_RECORD = RECORD_KINDS.map(kind => `SELECT '${kind}' AS kind, id FROM ${kind}`).join(
   ' UNION ALL ',
 );
+/** A deleted material's text is kept for 30 days, but goes to no cloud or backup meanwhile. */
+const HIDDEN_TEXT = `(SELECT id FROM materialText
+  WHERE deleted = 0 AND materialId IN (SELECT id FROM material WHERE deleted = 1))`;
 const heldElsewhere = (comparison: '>' | '>=', others: string): string =>
   `EXISTS (SELECT 1 FROM batch_record AS other
    WHERE other.recordId = held.recordId AND other.kind = held.kind
    AND other.updatedAt ${comparison} held.updatedAt AND ${others})`;
 
-export const everyRecord = (database: Database): Promise<RecordKey[]> => database.all(EVERY_RECORD);
+export const everyRecord = (database: Database): Promise<RecordKey[]> =>
+  database.all(`SELECT * FROM (${EVERY_RECORD}) WHERE id NOT IN ${HIDDEN_TEXT}`);
 
 export const knownBatches = (database: Database): Promise<KnownBatch[]> =>
   database.all('SELECT * FROM batch');
@@ -78,7 +82,7 @@ export function forgetBatches(database: Database, ids: readonly number[]): Promi
 export const queuedRecords = (database: Database): Promise<(RecordKey & { turn: number })[]> =>
   database.all(
     `SELECT rowid AS turn, kind, recordId AS id FROM sync_queue
-     ORDER BY kind = 'materialText', rowid`,
+     WHERE recordId NOT IN ${HIDDEN_TEXT} ORDER BY kind = 'materialText', rowid`,
   );
 
 export const unqueue = (turns: readonly number[]): Statement => ({

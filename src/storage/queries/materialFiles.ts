@@ -43,12 +43,13 @@ export async function filesOf(
   return rows.map(row => row.localPath);
 }
 
-/** Text that arrived for a deleted material, and the links of a purged one. */
+/** The text and the links of purged materials. */
 export const leftovers = (database: Database): Promise<RecordKey[]> =>
   database.all(
-    `SELECT 'materialText' AS kind, id FROM materialText
-     WHERE deleted = 0 AND materialId IN (SELECT id FROM material WHERE deleted = 1)
-     UNION ALL SELECT 'materialLink', id FROM materialLink
-     WHERE deleted = 0 AND materialId IN (SELECT id FROM material WHERE deleted = 1
-       AND id NOT IN (SELECT recordId FROM tombstone))`,
+    ['materialText', 'materialLink']
+      .map(
+        kind => `SELECT '${kind}' AS kind, id FROM ${kind} WHERE deleted = 0 AND materialId IN
+          (SELECT id FROM material WHERE deleted = 1 AND id NOT IN (SELECT recordId FROM tombstone))`,
+      )
+      .join(' UNION ALL '),
   );

@@ -9,7 +9,8 @@ import { newId } from '../../domain/ids';
 import { SENTENCE_REACH, sentenceAround } from '../../domain/materials';
 import type { Material, MaterialLink } from '../../domain/records';
 import { joinMaterialText, type TextPiece } from '../../domain/search/pieces';
-import type { Change, Library } from '../library';
+import type { Library } from '../library';
+import { touchingMaterials } from './touching';
 
 export type ListedMaterial = Pick<Material, 'id' | 'title' | 'fileType' | 'extractStatus'> & {
   links: number;
@@ -70,15 +71,9 @@ export function addLink(library: Library, materialId: string, passage: Passage):
 export const removeLinks = (library: Library, links: readonly { id: string }[]): Promise<void> =>
   library.write(links.map(({ id }) => ({ kind: 'materialLink', id, deleted: true })));
 
-/** Its text goes with it. Its links stay unseen until the purge, in case an edit brings it back. */
-export async function deleteMaterial(library: Library, id: string): Promise<void> {
-  const sql = 'SELECT id FROM materialText WHERE materialId = ? AND deleted = 0';
-  const pieces = await library.database.all<{ id: string }>(sql, [id]);
-  return library.write([
-    { kind: 'material', id, deleted: true },
-    ...pieces.map((piece): Change => ({ kind: 'materialText', id: piece.id, deleted: true })),
-  ]);
-}
+/** Its text and links stay unseen until the purge, in case an edit elsewhere brings it back. */
+export const deleteMaterial = (library: Library, id: string): Promise<void> =>
+  library.write([{ kind: 'material', id, deleted: true }]);
 
 export interface Mention {
   id: string;
@@ -104,24 +99,22 @@ async function readSentence(library: Library, id: string, offset: number): Promi
 /** The first `limit` links that touch a range, document by document. */
 export async function listMentions(
   library: Library,
-  { start, end }: VerseRange,
+  range: VerseRange,
   limit: number,
 ): Promise<Mention[]> {
   type Row = Pick<MaterialLink, 'id' | 'materialId' | 'source' | 'offset'> & VerseRange;
   const rows = await library.database.all<Row & { title: string }>(
     `SELECT link.id, materialId, title, source, offset, startKey AS start, endKey AS end
-     FROM verse_link JOIN materialLink AS link ON link.id = recordId
-     JOIN material ON material.id = materialId AND material.deleted = 0
-     WHERE kind = 'materialLink' AND startKey <= ? AND endKey >= ?
+     FROM ${touchingMaterials(range)}
      ORDER BY title, materialId, offset LIMIT ?`,
-    [end, start, limit],
+    [limit],
   );
   return Promise.all(
-    rows.map(async ({ id, materialId, title, source, offset, ...range }) => ({
+    rows.map(async ({ id, materialId, title, source, offset, ...ends }) => ({
       id,
       materialId,
       title,
-      passage: linkedPassage(range),
+      passage: linkedPassage(ends),
       offset: source === 'auto' ? offset : undefined,
       sentence: source === 'auto' ? await readSentence(library, materialId, offset) : '',
     })),

@@ -4,6 +4,7 @@ import { bookOf, chapterOf, fromVerseId, type VerseKey } from '../../domain/bibl
 import type { HighlightColor, Outline, PhraseMemo } from '../../domain/records';
 import type { Bible } from '../bible/bible';
 import type { Library } from '../library';
+import { touching, touchingMaterials } from './touching';
 
 /** A run of verses that a reflection is about, or that a material mentions. */
 export interface LinkedNote extends VerseRange {
@@ -29,20 +30,14 @@ export interface Reading {
 const ON_VERSES =
   'WHERE id IN (SELECT recordId FROM verse_link WHERE kind = ? AND startKey BETWEEN ? AND ?)';
 
-export function linkedNotes(library: Library, { start, end }: VerseRange): Promise<LinkedNote[]> {
-  return library.database.all<LinkedNote>(
-    `SELECT kind, id, title, startKey AS start, endKey AS end, NULL AS offset
-     FROM verse_link JOIN reflection ON id = recordId
-     WHERE kind = 'reflection' AND startKey <= ? AND endKey >= ?
+export const linkedNotes = (library: Library, range: VerseRange): Promise<LinkedNote[]> =>
+  library.database.all(
+    `SELECT 'reflection' AS kind, id, title, startKey AS start, endKey AS end, NULL AS offset
+     FROM ${touching('reflection', range)} CROSS JOIN reflection ON id = recordId
      UNION ALL
      SELECT 'material', material.id, title, startKey, endKey, iif(source = 'auto', offset, NULL)
-     FROM verse_link JOIN materialLink AS link ON link.id = recordId
-     JOIN material ON material.id = materialId AND material.deleted = 0
-     WHERE kind = 'materialLink' AND startKey <= ? AND endKey >= ?
-     ORDER BY start`,
-    [end, start, end, start],
+     FROM ${touchingMaterials(range)} ORDER BY start`,
   );
-}
 
 /** All that a pane shows, in one read, so that nothing arrives after the first paint. */
 export async function loadReading(

@@ -62,7 +62,7 @@ export class Commit {
       kind: change.kind,
       id: change.id,
       deleted: 'deleted' in change,
-      ...stampAfter(shown ? [shown, ...rivals] : [], this.writer, this.now),
+      ...stampAfter(shown ? [shown, ...rivals] : [], this.writer, change.yields ? 0 : this.now),
     } as Version);
     if (shown) {
       for (const rival of rivals) await this.keepWords(rival, shown);
@@ -78,7 +78,14 @@ export class Commit {
   merge(received: Version): boolean {
     const { shown, rivals } = this.of(received);
     const known = shown ? [shown, ...rivals] : [];
-    if (known.some(version => includes(version, received))) return false;
+    if (known.some(version => includes(version, received))) {
+      // A late file may hold what was purged long ago, so that is due for purging again.
+      if (shown?.deleted && !received.deleted) {
+        const params = [shown.kind, shown.id];
+        this.statements.push({ sql: 'INSERT OR IGNORE INTO tombstone VALUES (?, ?, 0)', params });
+      }
+      return false;
+    }
     const arrived = cleaned(received);
     const concurrent = [...known.filter(version => !includes(arrived, version)), arrived];
     const winner = shown && !winsOver(arrived, shown) ? shown : arrived;

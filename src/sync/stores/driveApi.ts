@@ -51,5 +51,6 @@ export async function callDrive(
   const reason = /"reason":\s*"(\w+)"/.exec(reply.text)?.[1] ?? '';
   if (reply.status === 401 || reason === 'insufficientPermissions') throw new CloudError('expired');
   if (reason === 'storageQuotaExceeded') throw new CloudError('full');
-  throw new CloudError('refused', `HTTP ${reply.status} ${reason}`.trim());
+  const busy = reply.status === 429 || reply.status >= 500 || /limitExceeded/i.test(reason);
+  throw new CloudError(busy ? 'busy' : 'refused', `HTTP ${reply.status} ${reason}`.trim());
 }

@@ -97,7 +97,7 @@ describe('Drive', () => {
     const store = device();
     drive.refusals.push([403, 'userRateLimitExceeded'], [429, 'rateLimitExceeded']);
     await expect(store.list(NONE)).rejects.toThrow('HTTP 403 userRateLimitExceeded');
-    await expect(store.list(NONE)).rejects.toMatchObject({ problem: 'refused' });
+    await expect(store.list(NONE)).rejects.toMatchObject({ problem: 'busy' });
     drive.full = true;
     await expect(store.put({ name: 'a', text: '' })).rejects.toMatchObject({ problem: 'full' });
     drive.close();

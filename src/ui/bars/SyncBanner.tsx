@@ -16,7 +16,10 @@ export function SyncBanner(): ReactElement | null {
   const [routes, state] = [useRoutes(), useSyncState()];
   if (state.status !== 'disabled' && state.status !== 'error') return null;
   return (
-    <Tap style={[layout.row, styles.banner]} onPress={() => routes.navigate('Settings')}>
+    <Tap
+      style={[layout.row, layout.divided, styles.banner]}
+      onPress={() => routes.navigate('Settings')}
+    >
       <Icon icon="cloud-off-outline" size={20} tone="primary" />
       <Label size="caption" style={layout.fill}>
         {describeSyncProblem(state)}
@@ -43,6 +46,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.xs,
-    backgroundColor: color.tint,
+    backgroundColor: color.secondColumn,
   },
 });

@@ -27,7 +27,8 @@ export function ChapterGrid({
   return (
     <View style={[layout.wrap, { paddingHorizontal: space.l, paddingVertical: space.s }]}>
       {chapters.map(key => {
-        const name = formatPassage(chapterPassage(key), language);
+        // The number is a word of its own, so that voice control finds the button by what it shows.
+        const name = formatPassage(chapterPassage(key), language).replace(/(?=[장편]$)/, ' ');
         const filled = outlined?.has(chapterOf(key));
         return (
           <Choice

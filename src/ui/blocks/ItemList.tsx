@@ -33,6 +33,7 @@ export function ItemList({ filter, empty, actions }: ItemListProps): ReactElemen
     return (
       <RowWithActions actions={actions?.(item, title)}>
         <ListRow
+          testID="item"
           icon={'tag' in filter ? KIND_ICONS[item.kind] : undefined}
           title={title}
           detail={item.preview.replace(/\s+/g, ' ')}

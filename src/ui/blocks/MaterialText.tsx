@@ -38,7 +38,11 @@ export function MaterialText({ id, at, empty }: MaterialTextProps): ReactElement
     const marked = block.slice(a, b);
     return (
       <SelectableText
-        style={[styles.text, { fontSize, lineHeight: fontSize * READING_LINE_HEIGHT }]}
+        style={[
+          styles.text,
+          { fontSize, lineHeight: fontSize * READING_LINE_HEIGHT },
+          start === 0 && { paddingTop: space.s },
+        ]}
       >
         {block.slice(0, a)}
         {marked !== '' && (

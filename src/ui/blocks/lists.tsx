@@ -74,7 +74,7 @@ export const FactRow = (props: { name: string; value: string; testID?: string })
 
 export function EmptyState(props: { text: string; children?: ReactNode }): ReactElement {
   return (
-    <View style={[layout.padded, styles.empty]}>
+    <View style={styles.empty}>
       <Label tone="quiet" style={{ textAlign: 'center' }}>
         {props.text}
       </Label>
@@ -86,5 +86,5 @@ export function EmptyState(props: { text: string; children?: ReactNode }): React
 const styles = StyleSheet.create({
   band: { backgroundColor: color.band, paddingHorizontal: space.l, paddingVertical: space.s },
   row: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.m },
-  empty: { alignItems: 'center', paddingVertical: 64 },
+  empty: { alignItems: 'center', gap: space.m, paddingHorizontal: space.l, paddingVertical: 48 },
 });

@@ -4,8 +4,13 @@ import { copyText } from '../../platform/clipboard';
 
 export const notify = (text: string): void => Toast.show({ type: 'notice', text1: text });
 
-export const describeFailure = (error: unknown): string =>
-  i18next.t('common.failed', { cause: error instanceof Error ? error.message : error });
+/** How SQLite, browsers and phones say that the disk is full. */
+const NO_SPACE = /SQLITE_FULL|SQLITE_IOERR|disk is full|quota|ENOSPC|no space/i;
+
+export function describeFailure(error: unknown): string {
+  const cause = error instanceof Error ? error.message : String(error);
+  return i18next.t(NO_SPACE.test(cause) ? 'common.noSpace' : 'common.failed', { cause });
+}
 
 /** Says why an action failed. Resolves to whether it succeeded. */
 export async function attempt(action: Promise<unknown>, success?: string): Promise<boolean> {

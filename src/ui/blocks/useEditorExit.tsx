@@ -1,4 +1,5 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove, useRoute, type NavigationAction } from '@react-navigation/native';
+import omit from 'lodash/omit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { guardUnload } from '../../platform/unload';
@@ -21,8 +22,10 @@ interface EditorExit {
 /** Keeps an editor's draft, and asks before any way out that would lose it. */
 export function useEditorExit<Value>(editing: Editing<Value>): EditorExit {
   const { t } = useTranslation();
-  const routes = useRoutes();
-  const { unsaved, basedOn } = useKeepDraft(editing);
+  const [routes, { name, params }] = [useRoutes(), useRoute()];
+  // A draft already holds the split that its editor was opened for.
+  const [route] = useState({ name, params: omit(params, 'splitAt') });
+  const { unsaved, basedOn } = useKeepDraft(editing, route);
   const [question, setQuestion] = useState<{ kind: 'discard' | 'delete'; confirm: () => void }>();
   const stage = useRef<'editing' | 'writing' | 'done'>('editing');
 

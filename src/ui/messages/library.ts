@@ -49,7 +49,8 @@ export const library = wording(
       '관주는 OpenBible.info (CC BY)의 자료를 추리고 절 번호를 맞춘 것입니다. 단락 구분과 병행 본문은 Berean Standard Bible을 따릅니다.',
     creditHanja:
       '훈음: libhangul, © 2005, 2006 Choe Hwanjin, BSD 3-Clause. 낱말 뜻과 유의어는 AI 모델이 썼으며 사람이 검토하지 않았습니다.',
-    creditFonts: '글꼴: Noto Sans KR (SIL OFL 1.1), Material Design Icons (Apache 2.0).',
+    creditFonts:
+      '글꼴: Noto Sans KR (SIL OFL 1.1), Material Design Icons (Apache 2.0). PDF, OCR: pdf.js, Tesseract (Apache 2.0).',
     about: '앱 정보와 출처',
     privacy:
       '계정도 서버도 없습니다. 글은 기기와 본인의 클라우드에만 저장되며, 개발자는 어떤 정보도 수집하지 않습니다.',
@@ -57,7 +58,7 @@ export const library = wording(
     taggedItems: '글과 자료',
     unusedTag: '이 태그가 달린 글이 없습니다',
     noRelatedTags: '함께 달린 태그가 없습니다',
-    relatedTag: '{{name}}, 함께 {{uses}}',
+    relatedTag: '{{name}} {{uses}} 항목에 함께',
     commaInTag: '태그 이름에는 쉼표를 쓸 수 없습니다',
     deleteTagQuestion: '‘{{name}}’ 태그를 삭제할까요? 글과 자료는 그대로 남습니다.',
     deleteFolderQuestion: '‘{{name}}’ 폴더를 삭제할까요? 안의 글과 폴더는 ‘전체’에 남습니다.',
@@ -125,7 +126,8 @@ export const library = wording(
       'Cross-references from OpenBible.info (CC BY), filtered and renumbered. Section boundaries and parallel passages from the Berean Standard Bible.',
     creditHanja:
       '훈음 from libhangul, © 2005, 2006 Choe Hwanjin, BSD 3-Clause. Word definitions and the thesaurus were written by an AI model and have not been reviewed by a person.',
-    creditFonts: 'Fonts: Noto Sans KR (SIL OFL 1.1), Material Design Icons (Apache 2.0).',
+    creditFonts:
+      'Fonts: Noto Sans KR (SIL OFL 1.1), Material Design Icons (Apache 2.0). PDF, OCR: pdf.js, Tesseract (Apache 2.0).',
     about: 'About',
     privacy:
       'There is no account and no server. Your notes are on your devices and in your own cloud, and the developer collects nothing.',
@@ -133,7 +135,7 @@ export const library = wording(
     taggedItems: 'Items',
     unusedTag: 'Nothing carries this tag',
     noRelatedTags: 'No other tag occurs with this one',
-    relatedTag: '{{name}}, weight {{uses}}',
+    relatedTag: '{{name}} {{uses}} shared',
     commaInTag: 'A tag’s name cannot hold a comma',
     deleteTagQuestion: 'Delete the tag “{{name}}”? Its items stay.',
     deleteFolderQuestion: 'Delete the folder “{{name}}”? Its notes and folders stay, under All.',

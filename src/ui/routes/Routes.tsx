@@ -6,14 +6,16 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import i18next from 'i18next';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseReadingLink } from '../../domain/readingLink';
+import { onBrowserBack } from '../../platform/keys';
 import { onLink } from '../../platform/links';
 import { preferences } from '../../platform/preferences';
 import { reader } from '../../state/reader/readerSlice';
 import { hasLostPlace } from '../../state/reader/savedReader';
 import { useAppDispatch } from '../../state/store';
+import { takeOpenEditor } from '../../state/useDraft';
 import { TabBar } from '../bars/TabBar';
 import { notify } from '../blocks/toasts';
 import { BibleScreen } from '../screens/bible/BibleScreen';
@@ -65,11 +67,23 @@ function useLinks(): void {
   }, [dispatch]);
 }
 
+function reopenEditor(): void {
+  const editor = takeOpenEditor();
+  if (editor) container.dispatch(StackActions.push(editor.name, editor.params));
+}
+
 export function Routes(): ReactElement {
   const { t } = useTranslation();
+  const [stacked, setStacked] = useState(false);
   useLinks();
+  useEffect(() => (stacked ? onBrowserBack(container.goBack) : undefined), [stacked]);
   return (
-    <NavigationContainer ref={container} documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      ref={container}
+      onReady={reopenEditor}
+      onStateChange={state => setStacked(Boolean(state?.index))}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Picker" component={PickerScreen} />

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useDialogFocus } from '../../platform/focus';
+import { onDismiss } from '../../platform/keys';
 import { Action } from '../blocks/Action';
 import { Label } from '../blocks/Label';
 import { attempt } from '../blocks/toasts';
@@ -19,6 +21,8 @@ interface ConfirmProps {
 /** Open while mounted. */
 export function Confirm(props: ConfirmProps): ReactElement {
   const { t } = useTranslation();
+  const dialog = useDialogFocus();
+  useEffect(() => onDismiss(props.onCancel), [props.onCancel]);
   return (
     <Portal>
       <Dialog
@@ -26,7 +30,7 @@ export function Confirm(props: ConfirmProps): ReactElement {
         onDismiss={props.onCancel}
         style={{ width: 340, maxWidth: '92%', alignSelf: 'center' }}
       >
-        <View role="alertdialog" aria-label={props.question} aria-modal>
+        <View ref={dialog} role="alertdialog" aria-label={props.question} aria-modal>
           <Dialog.Content style={{ gap: layout.padded.gap }}>
             <Label role="alert">{props.question}</Label>
             {props.children}

@@ -1,9 +1,13 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogFocus } from '../../platform/focus';
 import { onDismiss } from '../../platform/keys';
 import { IconButton, type IconName } from '../blocks/Icon';
 import { Label } from '../blocks/Label';
@@ -16,11 +20,18 @@ interface SheetProps {
   children: ReactNode;
 }
 
+// The library's own call themselves sliders, in English.
+const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, styles.background]} />
+);
+const Handle = (): ReactElement => <View style={styles.handle} />;
+
 /** Open while mounted. Its children are outside the navigator: pass them callbacks. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const dialog = useDialogFocus();
   useEffect(() => onDismiss(onClose), [onClose]);
   return (
     <Portal>
@@ -28,6 +39,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
+        backgroundComponent={Background}
+        handleComponent={Handle}
         enablePanDownToClose
         enableContentPanningGesture={false}
         maxDynamicContentSize={height * 0.8}
@@ -36,7 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         onClose={onClose}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + space.s }}>
-          <View role="dialog" aria-label={title} aria-modal>
+          <View ref={dialog} role="dialog" aria-label={title} aria-modal>
             <View style={[layout.row, { paddingLeft: space.l }]}>
               <Label role="heading" size="title" bold numberOfLines={2} style={layout.fill}>
                 {title}
@@ -79,5 +92,14 @@ export function MenuSheet({ items, children, ...sheet }: MenuSheetProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  background: { backgroundColor: color.page, borderRadius: 16, pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+    backgroundColor: color.rule,
+  },
   scrim: { position: 'absolute', inset: 0, backgroundColor: color.scrim },
 });

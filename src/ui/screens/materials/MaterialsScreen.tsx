@@ -24,6 +24,7 @@ export function MaterialsScreen(): ReactElement {
   ];
   const renderMaterial = ({ item }: { item: ListedMaterial }): ReactElement => (
     <ListRow
+      testID="material"
       icon={item.extractStatus === 'failed' ? 'alert-circle-outline' : TYPE_ICONS[item.fileType]}
       title={item.title}
       detail={

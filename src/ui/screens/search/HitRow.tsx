@@ -52,6 +52,7 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
   return (
     <>
       <ListRow
+        testID="hit"
         title={title}
         detail={snippet}
         onPress={open}

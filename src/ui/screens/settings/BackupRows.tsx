@@ -10,11 +10,16 @@ export function BackupRows(): ReactElement {
   const { t } = useTranslation();
   const { library } = useServices();
   const [busy, setBusy] = useState<'saveBackup' | 'restore'>();
+  const [share, setShare] = useState(0);
+  const working = t('sync.working') + (share > 0 ? ` ${Math.floor(share * 100)}%` : '');
   const [failure, setFailure] = useState<string>();
   async function run(job: 'saveBackup' | 'restore'): Promise<void> {
     setBusy(job);
+    setShare(0);
     try {
-      const done = await (job === 'restore' ? pickAndRestore : saveBackup)(library);
+      const done = await (job === 'restore'
+        ? pickAndRestore(library, setShare)
+        : saveBackup(library));
       if (done) notify(t(job === 'restore' ? 'sync.restored' : 'common.saved'));
     } catch (error) {
       const known = error instanceof BatchError;
@@ -30,7 +35,7 @@ export function BackupRows(): ReactElement {
           key={job}
           icon={job === 'restore' ? 'backup-restore' : 'content-save-outline'}
           title={t(`sync.${job}`)}
-          footnote={t(busy === job ? 'sync.working' : `sync.${job}Detail`)}
+          footnote={busy === job ? working : t(`sync.${job}Detail`)}
           disabled={busy !== undefined}
           onPress={() => void run(job)}
         />

@@ -16,6 +16,7 @@ export function TagsScreen(): ReactElement {
         data={tags}
         renderItem={({ item: { id, name, uses } }) => (
           <ListRow
+            testID="tag"
             icon="tag-outline"
             title={name}
             note={String(uses)}

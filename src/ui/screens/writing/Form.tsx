@@ -1,3 +1,6 @@
+import get from 'lodash/get';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -18,15 +21,19 @@ interface FormProps<Value> {
   schema: z.ZodType<Value>;
   saved: Value;
   isValid: (value: Value) => boolean;
-  /** The stored record, which Delete removes. */
+  /** The record as it is stored now, if it is. */
   record?: Version;
+  /** An editor of only some of a record offers no Delete. */
+  partOfRecord?: boolean;
+  /** For a field that may be ahead of the changes that it has reported. */
+  readLatest?: () => Promise<Partial<Value> | undefined>;
   save: (value: Value, basedOn: string) => Promise<void>;
   /** `refused` is true once Save has been tried on a value that is not valid. */
   children: (value: Value, change: (part: Partial<Value>) => void, refused: boolean) => ReactNode;
 }
 
 /** An editor screen with a draft, Save, Delete, and a question before anything is lost. */
-export function Form<Value>(props: FormProps<Value>): ReactElement {
+export function Form<Value extends object>(props: FormProps<Value>): ReactElement {
   const { draftName, record } = props;
   const { library } = useServices();
   const { t } = useTranslation();
@@ -35,14 +42,19 @@ export function Form<Value>(props: FormProps<Value>): ReactElement {
   const [value, setValue] = useState(draft ?? saved);
   const [refused, setRefused] = useState(false);
   const exit = useEditorExit({ draftName, value, saved, record });
-  const save = (): void =>
-    props.isValid(value) ? exit.finish(basedOn => props.save(value, basedOn)) : setRefused(true);
+  async function write(basedOn: string): Promise<void> {
+    const typed = { ...value, ...(await props.readLatest?.()) };
+    // A field that was left alone takes whatever has arrived for it since.
+    const arrived = pickBy(props.saved, (_, name) => isEqual(get(typed, name), get(saved, name)));
+    return props.save({ ...typed, ...(record && arrived) }, basedOn);
+  }
+  const save = (): void => (props.isValid(value) ? exit.finish(write) : setRefused(true));
   return (
     <Screen
       title={props.title}
       actions={
         <>
-          {record && (
+          {record && !props.partOfRecord && (
             <IconButton
               icon="trash-can-outline"
               label={t('common.delete')}

@@ -23,6 +23,8 @@ export function MaterialDetailsScreen({
       title={t('materials.edit')}
       draftName={`material/${id}`}
       schema={schema}
+      partOfRecord
+      record={stored.item && { kind: 'material', ...stored.item }}
       saved={{ title: stored.item?.title ?? '', tags: stored.filing.tags }}
       isValid={({ title, tags }) =>
         Boolean(title.trim()) &&

@@ -39,10 +39,10 @@ export function ReflectionScreen({
   const { item: note } = stored;
   const preset = params.id === undefined ? params.passages : [];
 
-  async function save(value: z.infer<typeof schema>, basedOn: string): Promise<void> {
+  function save(value: z.infer<typeof schema>, basedOn: string): Promise<void> {
     const runs = verseRuns(value.verses);
     const citations = runs.slice(0, 2).map(run => formatPassage(run, language));
-    const bodyHtml = cleanHtml((await editor.current?.read()) ?? value.html);
+    const bodyHtml = cleanHtml(value.html);
     const written = {
       title: cleanText(value.title) || citations.join(', '),
       bodyHtml,
@@ -76,6 +76,7 @@ export function ReflectionScreen({
         !lengthProblem(value.title, LENGTH_LIMITS.title) &&
         isValidFiling(value)
       }
+      readLatest={async () => editor.current?.read().then(html => ({ html }))}
       save={save}
     >
       {(value, change) => (

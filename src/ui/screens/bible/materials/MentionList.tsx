@@ -21,6 +21,7 @@ export function MentionList(props: {
         <Fragment key={mention.id}>
           {mention.materialId !== rows[index - 1]?.materialId && <Band>{mention.title}</Band>}
           <ListRow
+            testID="mention"
             title={formatPassage(mention.passage, language)}
             detail={mention.offset === undefined ? t('materials.manualLink') : mention.sentence}
             detailLines={6}
