@@ -9,7 +9,10 @@ export interface Posting extends WeightedTerm {
 }
 
 /** Numbers the ids from 0, so that a search can keep its sums in flat arrays. */
-export type Slots = ReadonlyMap<number, number>;
+export interface Slots {
+  count: number;
+  of(id: number): number | undefined;
+}
 
 export interface Relevance {
   /** The slots that hold any term, grouped by the term that counted most: the one to show. */
@@ -42,15 +45,19 @@ function ratePostings(postings: readonly Posting[], total: number) {
 }
 
 /** Scores each unit by the best term that it has for each idea. Rare terms count more. */
-export function scoreUnits(postings: readonly Posting[], slotOf: Slots, total: number): Relevance {
-  const scores = new Float64Array(slotOf.size);
-  const ideasMet = new Int32Array(slotOf.size);
+export function scoreUnits(
+  postings: readonly Posting[],
+  { count, of: slotOf }: Slots,
+  total: number,
+): Relevance {
+  const scores = new Float64Array(count);
+  const ideasMet = new Int32Array(count);
   const groups = ratePostings(postings, Math.max(total, 1)).map(({ term, idea, ids, worth }) => {
     const slots: number[] = [];
     const bit = 1 << idea;
     const [echo, further] = [worth * ECHO, worth * FURTHER_IDEA];
     ids.forEach(id => {
-      const slot = slotOf.get(id);
+      const slot = slotOf(id);
       if (slot === undefined) return;
       const met = ideasMet[slot] ?? 0;
       if (met === 0) slots.push(slot);

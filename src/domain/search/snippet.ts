@@ -18,6 +18,7 @@ const AFTER = 80;
 const SLACK = 12;
 /** A snippet needs no more than this after its match, with room for a marked word at its edge. */
 export const SNIPPET_REACH = 2 * (AFTER + SLACK);
+const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
 const ELLIPSIS = { text: '…', marked: false };
 
 function markSpan(source: SearchedText, find: Finder, span: TextSpan): MarkedText {
@@ -25,7 +26,7 @@ function markSpan(source: SearchedText, find: Finder, span: TextSpan): MarkedTex
   let done = span.start;
   const take = (end: number, marked: boolean): void => {
     if (end <= done) return;
-    const text = source.text.slice(done, end).replace(/\s+/g, ' ');
+    const text = source.text.slice(done, end).replace(UNEVEN_SPACE, ' ');
     const last = runs[runs.length - 1];
     if (last?.marked === marked) last.text += text;
     else runs.push({ text, marked });

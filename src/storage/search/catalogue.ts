@@ -14,9 +14,9 @@ export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 /** The index's parts and documents as flat arrays. Held in memory, it spares each search a join. */
 export interface Catalogue {
-  /** By part id. Deleted parts stay, which is harmless: the index no longer gives their ids. */
-  slotOf: Map<number, number>;
-  /** By slot. */
+  /** By part id, and 0 for none. Deleted parts stay, since the index no longer gives their ids. */
+  slotOf: Int32Array;
+  /** By slot. Slot 0 belongs to no document, and takes the parts written during a search. */
   parts: { ids: number[]; documents: number[]; positions: number[] };
   /** By document id. A material whose text is here without it has no kind. */
   documents: { kinds: (DocumentKind | undefined)[]; updatedAt: number[] };
@@ -26,7 +26,7 @@ export interface Catalogue {
 
 /** A part never changes and its id is never used again, so only the newer ones are read. */
 async function readNewParts(database: Database, catalogue: Catalogue): Promise<void> {
-  const { slotOf, parts } = catalogue;
+  const { parts } = catalogue;
   const [[ids, documents, positions], [counted]] = await Promise.all([
     selectColumns<[number[], number[], number[]]>(
       database,
@@ -36,7 +36,11 @@ async function readNewParts(database: Database, catalogue: Catalogue): Promise<v
     ),
     database.all<{ parts: number }>('SELECT count(*) AS parts FROM search_part'),
   ]);
-  ids.forEach(id => slotOf.set(id, slotOf.size));
+  const slotOf = new Int32Array(Math.max((ids[ids.length - 1] ?? 0) + 1, catalogue.slotOf.length));
+  slotOf.set(catalogue.slotOf);
+  const firstSlot = parts.ids.length;
+  ids.forEach((id, row) => void (slotOf[id] = firstSlot + row));
+  catalogue.slotOf = slotOf;
   catalogue.partCount = counted?.parts ?? 0;
   catalogue.parts = {
     ids: parts.ids.concat(ids),
@@ -71,8 +75,8 @@ async function readDocuments(
 export function followCatalogue(library: Library): () => Promise<Catalogue> {
   const { database } = library;
   const catalogue: Catalogue = {
-    slotOf: new Map(),
-    parts: { ids: [], documents: [], positions: [] },
+    slotOf: new Int32Array(),
+    parts: { ids: [0], documents: [0], positions: [0] },
     documents: { kinds: [], updatedAt: [] },
     partCount: 0,
   };

@@ -25,12 +25,13 @@ const ofItem = (field: string): string =>
 
 /**
  * Handing text to JavaScript is the main cost, so a piece ends soon after a sure match. One with
- * a NUL is read whole, since `substr` would stop there.
+ * a NUL is read whole, since `substr` would stop there. So does `printf`, the quickest test.
  */
-const PIECE_TEXT = `CASE WHEN instr(piece.text, char(0)) THEN piece.text
+const PIECE_TEXT = `CASE WHEN piece.text <> printf('%s', piece.text) THEN piece.text
   ELSE coalesce(substr(piece.text, 1, nullif(instr(piece.text, ?), 0) + ?), piece.text) END`;
 
 // Whole records would bring each reflection's HTML, and cost a query for each kind.
+// A join on NULL is skipped, where a second condition would be tested after the lookup.
 const PART_ROWS = `
   SELECT part.id AS partId, document.kind, document.recordId AS id,
     coalesce(reflection.title, material.title) AS title,
@@ -43,9 +44,10 @@ const PART_ROWS = `
     ${ofItem('endVerseId')} AS endVerseId
   FROM search_part part JOIN search_document document ON document.id = part.document
   ${DOCUMENT_KINDS.map(
-    kind => `LEFT JOIN ${kind} ON document.kind = '${kind}' AND ${kind}.id = document.recordId`,
+    kind =>
+      `LEFT JOIN ${kind} ON ${kind}.id = iif(document.kind = '${kind}', document.recordId, NULL)`,
   ).join(' ')}
-  LEFT JOIN materialText piece ON part.kind = 'materialText' AND piece.id = part.recordId
+  LEFT JOIN materialText piece ON piece.id = iif(part.kind = 'materialText', part.recordId, NULL)
   WHERE part.id IN ${LISTED} AND document.updatedAt IS NOT NULL`;
 
 function toHit(row: PartRow, marker: Marker, lead: Term | undefined): Hit {

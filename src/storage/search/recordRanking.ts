@@ -46,12 +46,11 @@ const HAS_PHRASE = 2;
 function countWords({ slotOf, parts, documents: { kinds } }: Catalogue, idsByWord: number[][]) {
   const { documents } = parts;
   const inDocument = new Uint16Array(kinds.length);
-  const inPart = new Uint16Array(slotOf.size);
+  const inPart = new Uint16Array(documents.length);
   const slots: number[] = [];
   idsByWord.forEach((ids, earlierWords) =>
     ids.forEach(id => {
-      const slot = slotOf.get(id);
-      if (slot === undefined) return;
+      const slot = slotOf[id] ?? 0;
       const document = documents[slot] ?? 0;
       if ((inDocument[document] ?? 0) < earlierWords) return;
       inDocument[document] = earlierWords + 1;
@@ -100,9 +99,13 @@ async function scoreByMeaning(
   const postings = await lookUpEach(database, 'search_index', plan.weighted);
   const { slotOf, parts, partCount } = catalogue;
   const { documents, positions } = parts;
-  const { groups, scores: partScores } = scoreUnits(postings, slotOf, partCount);
+  const { groups, scores: partScores } = scoreUnits(
+    postings,
+    { count: documents.length, of: id => slotOf[id] },
+    partCount,
+  );
   const { ids, scores, shown, shownScores, offerPart } = collectDocuments(catalogue);
-  const groupOf = new Uint16Array(slotOf.size);
+  const groupOf = new Uint16Array(documents.length);
   groups.forEach(({ slots }, group) =>
     slots.forEach(slot => {
       const document = documents[slot] ?? 0;

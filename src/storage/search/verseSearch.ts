@@ -20,7 +20,7 @@ interface Page {
 interface VerseTable {
   keys: VerseKey[];
   fame: number[];
-  slotOf: Slots;
+  slots: Slots;
 }
 
 async function readVerseTable(database: Database): Promise<VerseTable> {
@@ -31,7 +31,11 @@ async function readVerseTable(database: Database): Promise<VerseTable> {
   );
   const slotOf = new Map<VerseKey, number>();
   keys.forEach((key, slot) => slotOf.set(key, slot));
-  return { keys, fame: votes.map(fameOf), slotOf };
+  return {
+    keys,
+    fame: votes.map(fameOf),
+    slots: { count: keys.length, of: slotOf.get.bind(slotOf) },
+  };
 }
 
 async function findExactly(database: Database, plan: ExactPlan, limit: number): Promise<Page> {
@@ -47,14 +51,14 @@ async function findExactly(database: Database, plan: ExactPlan, limit: number): 
 
 async function findByMeaning(
   database: Database,
-  { keys, fame, slotOf }: VerseTable,
+  { keys, fame, slots }: VerseTable,
   plan: MeaningPlan,
   limit: number,
 ): Promise<Page> {
   const postings = await lookUpEach(database, 'verse_index', plan.weighted);
-  const relevance = scoreUnits(postings, slotOf, VERSES_IN_THE_BIBLE);
+  const relevance = scoreUnits(postings, slots, VERSES_IN_THE_BIBLE);
   return {
-    count: sumBy(relevance.groups, ({ slots }) => slots.length),
+    count: sumBy(relevance.groups, group => group.slots.length),
     keys: rankVerses(relevance, fame, limit).flatMap(slot => keys[slot] ?? []),
   };
 }
