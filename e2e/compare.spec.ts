@@ -154,6 +154,21 @@ test('linked scrolling follows content, from whichever pane is touched', async (
   await app.expectTop('b', top);
 });
 
+test('linked panes without partners move together and keep their offset', async ({ app, page }) => {
+  await page.setViewportSize(DESKTOP);
+  await app.read('PSA.136.3?with=1CH.1.20');
+  await app.toggle('차이');
+  await app.toggle('연동');
+  await app.text('나란한 절이 없어').waitFor();
+  const gap = async () => {
+    const [a, b] = [app.verse('PSA.136.9'), app.verse('1CH.1.26', 'b')];
+    return Math.round((await a.boundingBox()).y - (await b.boundingBox()).y);
+  };
+  const before = await gap();
+  await app.scroll('a', 200);
+  await expect.poll(async () => Math.abs((await gap()) - before)).toBeLessThan(3);
+});
+
 test('differences are marked in two ways, or the reason is given', async ({ app }) => {
   await app.read(PRAYERS);
   await app.toggle('차이');
@@ -181,6 +196,10 @@ test('verse by verse pairs one verse with several, and the KRV with the KJV', as
   await expect(rowOf('ROM.9.1')).toContainText(/내가 그리스도 안에서.*I say the truth/);
   await app.read('PSA.117?with=1CH.1');
   await expect(rowOf('PSA.117.1')).toContainText('짝이 되는 절 없음');
+  await expect(rowOf('PSA.117.1').getByTestId('outline-card')).toBeVisible();
+  await app.drag(page.getByTestId('verse-1CH.1.2'), -150, 0);
+  await expect(app.title('b')).toContainText('역대상 2장');
+  await expect(app.title('a')).toContainText('시편 117편');
 });
 
 test('a shared word lights its forms in both panes', async ({ app, page }) => {

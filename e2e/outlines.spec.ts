@@ -120,6 +120,32 @@ test('suggested sections take headings by Enter; bad rows are refused, gaps offe
   await expect(app.button('5–10절')).toBeVisible();
 });
 
+test('points merge and split, copy with their verses, and start the book’s outline', async ({
+  app,
+}) => {
+  await app.read('PSA.23');
+  await app.verse('PSA.23.1').waitFor();
+  await app.tap('개요');
+  await app.pasteOutline('1. 목자 (1-2)\n2. 길 (3-4)\n3. 잔치 (5-6)');
+  await app.tap('Ⅱ. 항목 메뉴');
+  await app.tap('위 항목과 합치기');
+  expect(await copied(app)).toMatch(/^Ⅰ\. 목자.*\(1–4절\)\nⅡ\. 잔치 \(5–6절\)$/);
+  await app.tap('Ⅱ. 항목 메뉴');
+  await app.tap('둘로 나누기');
+  await app.field('Ⅲ. 제목').fill('집');
+  await app.tap('복사·더보기');
+  await app.tap('본문과 함께 복사');
+  expect(await app.clipboard()).toMatch(
+    /Ⅱ\. 잔치 \(5절\)\n +5 주께서.*\nⅢ\. 집 \(6절\)\n +6 나의 평생에/,
+  );
+  await app.save();
+  await app.menu('책 개요');
+  await app.tap('개요 쓰기');
+  await app.tap('복사·더보기');
+  await app.tap('장별 개요에서 가져오기');
+  expect(await copied(app)).toMatch(/목자.*23/);
+});
+
 test('pasting shows what it did not understand, and a draft survives a reload', async ({
   app,
   page,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { PaneHeader } from './compare/PaneHeader';
 import { RelationNotes } from './compare/RelationNotes';
 import { useRelation } from './compare/useRelation';
 import { MaterialsPanel } from './materials/MaterialsPanel';
+import { useActivating } from './pane/useActivating';
 import { usePaneContent } from './pane/usePaneContent';
 import { Panes } from './Panes';
 import { VerseSheet } from './verseSheet/VerseSheet';
@@ -43,12 +44,14 @@ export function BibleScreen(): ReactElement {
   const [chosen, setChosen] = useState<{ side: Side; verse: Verse }>();
   const choose = useCallback((side: Side, verse: Verse) => setChosen({ side, verse }), []);
   const { comparison, marks, litWord, light } = useRelation();
+  const swiping = useRef(false);
   const panes = {
-    a: usePaneContent('a', marks?.a, choose),
-    b: usePaneContent('b', marks?.b, choose),
+    a: usePaneContent('a', marks?.a, choose, swiping),
+    b: usePaneContent('b', marks?.b, choose, swiping),
   };
   useArrowKeys(useIsFocused() && !chosen);
 
+  const activating = useActivating();
   const wide = width >= WIDE;
   const stacked = settings.stackPanes || (!wide && height > width);
   const paired = comparing && settings.pairVerses && comparison?.relation !== 'tooLong';
@@ -71,7 +74,7 @@ export function BibleScreen(): ReactElement {
           <>
             <View style={!stacked && layout.row}>
               {(['a', 'b'] as const).map(side => (
-                <View key={side} style={!stacked && layout.fill}>
+                <View key={side} style={!stacked && layout.fill} {...activating(side)}>
                   <PaneHeader side={side} />
                 </View>
               ))}

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { partnerPoint, type ReadingPoint } from '../../../domain/compare/comparison';
 import type { PairedRow } from '../../../domain/compare/rows';
 import { otherSide, type Side } from '../../../domain/panes';
-import { reader } from '../../../state/reader/readerSlice';
-import { useAppDispatch, useAppSelector } from '../../../state/store';
+import { useAppSelector } from '../../../state/store';
 import { layout } from '../../theme/tokens';
 import { Divider } from './compare/Divider';
 import { PaneHeader } from './compare/PaneHeader';
 import { TurnButton } from './pane/TurnButton';
+import { useActivating } from './pane/useActivating';
 import type { PaneContent } from './pane/usePaneContent';
 import { VerseList, type VerseListHandle } from './pane/VerseList';
 import { ReaderHeader } from './ReaderHeader';
@@ -30,27 +30,24 @@ export function Panes({
   linkedRows,
   renderBar,
 }: PanesProps): ReactElement {
-  const dispatch = useAppDispatch();
   const split = useAppSelector(state => state.reader.split);
   const [size, setSize] = useState({ width: 1, height: 1 });
   const lists = { a: useRef<VerseListHandle>(null), b: useRef<VerseListHandle>(null) };
   const touched = useRef<Side>('a');
+  const touch = (side: Side): void => void (touched.current = side);
+  const activating = useActivating(touch);
 
   function lead(side: Side, point: ReadingPoint, distance: number): void {
     if (!linkedRows || touched.current !== side) return;
     lists[otherSide(side)].current?.follow(partnerPoint(linkedRows, side, point), distance);
   }
   function pane(side: Side, share: number): ReactElement {
-    const touch = (): void => void (touched.current = side);
-    const activate = (): void => void (touch(), dispatch(reader.activate({ side })));
     return (
       <View
         testID={`pane-${side}`}
         style={{ flex: share, minWidth: 0, minHeight: 0 }}
-        onPointerMove={touch}
-        onPointerDown={activate}
-        onTouchStart={activate}
-        onFocus={activate}
+        onPointerMove={() => touch(side)}
+        {...activating(side)}
       >
         {comparing ? <PaneHeader side={side} /> : <ReaderHeader />}
         <VerseList ref={lists[side]} side={side} content={panes[side]} onScrolled={lead} />

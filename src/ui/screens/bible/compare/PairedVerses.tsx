@@ -1,19 +1,23 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPassage } from '../../../../domain/bible/citation';
 import { versePassage } from '../../../../domain/bible/passage';
 import { coversVerse } from '../../../../domain/bible/verse';
-import { sameChapter } from '../../../../domain/bible/verseKey';
+import { chapterStart, sameChapter, type VerseKey } from '../../../../domain/bible/verseKey';
 import type { Comparison } from '../../../../domain/compare/comparison';
 import type { PairedRow } from '../../../../domain/compare/rows';
 import { otherSide, type Side } from '../../../../domain/panes';
 import { reader } from '../../../../state/reader/readerSlice';
 import { useAppSelector, useAppStore } from '../../../../state/store';
-import { AnchoredList, type Anchor } from '../../../blocks/AnchoredList';
+import { AnchoredList, type Anchor, type AnchoredListHandle } from '../../../blocks/AnchoredList';
 import { Label } from '../../../blocks/Label';
+import { OutlineCard } from '../../../blocks/outline/OutlineCard';
 import { useLanguage } from '../../../messages/i18n';
 import { color, space } from '../../../theme/tokens';
+import { paneChapters } from '../pane/paneRows';
+import { Swipeable } from '../pane/Swipeable';
+import { useActivating } from '../pane/useActivating';
 import type { PaneContent } from '../pane/usePaneContent';
 
 interface PairedVersesProps {
@@ -30,11 +34,25 @@ export function PairedVerses({ comparison, panes, stacked }: PairedVersesProps):
   const { t } = useTranslation();
   const [store, language] = [useAppStore(), useLanguage()];
   const visit = useAppSelector(({ reader: { a, b } }) => `${a.jumps} ${b?.jumps} ${rows.length}`);
+  const list = useRef<AnchoredListHandle>(null);
+  const activating = useActivating();
+  const turn = useCallback(
+    (step: 1 | -1) =>
+      void store.dispatch(reader.turn({ side: store.getState().reader.active, step })),
+    [store],
+  );
 
-  function destination(): Anchor {
-    const { top } = store.getState().reader.a;
-    const index = rows.findIndex(row => row.a.some(verse => coversVerse(verse, top)));
+  function anchorOf(side: Side, key: VerseKey): Anchor {
+    const index = rows.findIndex(row => row[side].some(verse => coversVerse(verse, key)));
     return { index: Math.max(0, index), fraction: 0 };
+  }
+  function cardBefore(side: Side, key: VerseKey): ReactElement | undefined {
+    const { reading } = panes[side];
+    const chapter =
+      reading && key === chapterStart(key) && paneChapters(reading, language).get(key);
+    if (!reading || !chapter) return undefined;
+    const goTo = (verse: VerseKey): void => list.current?.moveTo(anchorOf(side, verse));
+    return <OutlineCard {...chapter} side={side} links={reading.links} onGoTo={goTo} />;
   }
   function remember({ index }: Anchor, distance?: number): void {
     for (const side of distance ? SIDES : []) {
@@ -56,6 +74,7 @@ export function PairedVerses({ comparison, panes, stacked }: PairedVersesProps):
       <View
         key={side}
         testID={`paired-${side}`}
+        {...activating(side)}
         style={[!stacked && { flex: 1 }, side === 'b' && styles.second]}
       >
         {(named || !first) && (
@@ -69,23 +88,29 @@ export function PairedVerses({ comparison, panes, stacked }: PairedVersesProps):
           </Label>
         )}
         {row[side].map((verse, index) => (
-          <Fragment key={index}>{renderVerse(verse)}</Fragment>
+          <Fragment key={index}>
+            {cardBefore(side, verse.key)}
+            {renderVerse(verse)}
+          </Fragment>
         ))}
       </View>
     );
   }
   return (
-    <AnchoredList
-      rows={rows}
-      visit={visit}
-      destination={destination}
-      onMove={remember}
-      renderItem={({ item }) => (
-        <View testID="paired-row" style={[styles.row, !stacked && { flexDirection: 'row' }]}>
-          {SIDES.map(side => cell(item, side))}
-        </View>
-      )}
-    />
+    <Swipeable swiping={panes.a.swiping} onSwipe={turn}>
+      <AnchoredList
+        ref={list}
+        rows={rows}
+        visit={visit}
+        destination={() => anchorOf('a', store.getState().reader.a.top)}
+        onMove={remember}
+        renderItem={({ item }) => (
+          <View testID="paired-row" style={[styles.row, !stacked && { flexDirection: 'row' }]}>
+            {SIDES.map(side => cell(item, side))}
+          </View>
+        )}
+      />
+    </Swipeable>
   );
 }
 

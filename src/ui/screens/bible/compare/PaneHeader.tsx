@@ -61,7 +61,7 @@ export function PaneHeader({ side }: { side: Side }): ReactElement {
           onPress={() => dispatch(reader.travel({ side, way: 'back' }))}
         />
       )}
-      {(!tour || roomy) && <PaneMenuButton side={side} />}
+      <PaneMenuButton side={side} />
       <IconButton
         icon="close"
         label={t('compare.close')}

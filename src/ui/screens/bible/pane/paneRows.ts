@@ -19,11 +19,14 @@ export interface PaneRow {
   verse?: Verse;
 }
 
-export function paneRows({ range, verses, outlines }: Reading, language: Language): PaneRow[] {
+export function paneChapters(
+  { range, outlines }: Reading,
+  language: Language,
+): Map<VerseKey, PaneChapter> {
   const items = new Map(
     outlines.map(outline => [`${outline.book} ${outline.chapter}`, outline.items]),
   );
-  const chapters = new Map(
+  return new Map(
     chaptersOf(range).map((chapter): [VerseKey, PaneChapter] => {
       const chapterItems = items.get(`${bookOf(chapter)} ${chapterOf(chapter)}`) ?? [];
       const bookItems = items.get(`${bookOf(chapter)} null`) ?? [];
@@ -31,7 +34,11 @@ export function paneRows({ range, verses, outlines }: Reading, language: Languag
       return [chapter, { chapter, chapterItems, bookItems, headings }];
     }),
   );
-  return verses.flatMap(verse => {
+}
+
+export function paneRows(reading: Reading, language: Language): PaneRow[] {
+  const chapters = paneChapters(reading, language);
+  return reading.verses.flatMap(verse => {
     const of = chapters.get(chapterStart(verse.key));
     if (!of) return [];
     return verse.key === of.chapter ? [{ of }, { of, verse }] : [{ of, verse }];

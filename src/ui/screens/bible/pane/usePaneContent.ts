@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactElement, type RefObject } from 'react';
+import { useCallback, type ReactElement, type RefObject } from 'react';
 import type { Passage } from '../../../../domain/bible/passage';
 import type { Verse } from '../../../../domain/bible/verse';
 import { chapterEnd, chapterStart } from '../../../../domain/bible/verseKey';
@@ -21,6 +21,7 @@ export function usePaneContent(
   side: Side,
   marks: MarksByVerse | undefined,
   onVerse: (side: Side, verse: Verse) => void,
+  swiping: RefObject<boolean>,
 ): PaneContent {
   const isOpen = useAppSelector(({ reader }) => reader[side] !== null);
   const passage = useAppSelector(({ reader }) => paneOf(reader, side).passage);
@@ -28,10 +29,9 @@ export function usePaneContent(
     useAppSelector(({ reader }) => paneOf(reader, side).translation),
   );
   const reading = useReading(translation, isOpen ? passage : null);
-  const swiping = useRef(false);
   const press = useCallback(
     (verse: Verse) => void (swiping.current || onVerse(side, verse)),
-    [onVerse, side],
+    [onVerse, side, swiping],
   );
   const current =
     reading?.translation === translation &&
