@@ -23,6 +23,12 @@ const layer = (folder, patterns) => ({
 });
 
 const onHermes = 'Hermes, the phone’s JavaScript engine, lacks this.';
+const lacking = (object, properties) =>
+  properties.split(' ').map(property => ({ object, property, message: onHermes }));
+const ITERATOR_HELPER =
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+  '[object.callee.object.name!="Object"]' +
+  '[property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/]';
 const hermes = {
   files: ['src/**'],
   ignores: ['**/*.web.*', '**/*.test.*'],
@@ -30,17 +36,25 @@ const hermes = {
     'no-restricted-globals': [
       'error',
       ...['TextDecoder', 'structuredClone', 'WebAssembly', 'DecompressionStream', 'Buffer']
-        .concat('crypto', 'Iterator', 'document', 'window')
+        .concat('crypto', 'Iterator', 'document', 'window', 'localStorage', 'indexedDB')
+        .concat('CompressionStream', 'ReadableStream', 'Worker', 'SharedArrayBuffer', 'Atomics')
         .map(name => ({ name, message: onHermes })),
     ],
     'no-restricted-properties': [
       'error',
       { property: 'toSorted', message: onHermes },
-      { object: 'Object', property: 'groupBy', message: onHermes },
-      { object: 'Map', property: 'groupBy', message: onHermes },
-      { object: 'Intl', property: 'Segmenter', message: onHermes },
+      ...lacking('Object', 'groupBy'),
+      ...lacking('Map', 'groupBy'),
+      ...lacking('AbortSignal', 'timeout any'),
+      ...lacking('Intl', 'Segmenter PluralRules RelativeTimeFormat ListFormat DisplayNames Locale'),
     ],
-    'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message: onHermes }],
+    'no-restricted-syntax': [
+      'error',
+      ...['Literal[regex.flags=/v/]', ITERATOR_HELPER].map(selector => ({
+        selector,
+        message: onHermes,
+      })),
+    ],
   },
 };
 

@@ -67,14 +67,16 @@ describe('Android', () => {
     ]);
   });
 
-  test('ML Kit and the WebView have their reporting switched off', () => {
+  test('ML Kit, the WebView and the emoji font have their calls to Google switched off', () => {
     const transport = 'com.google.android.datatransport.runtime';
     expect(removed.filter(name => !name.startsWith('android.permission.'))).toEqual([
+      'androidx.emoji2.text.EmojiCompatInitializer',
       `${transport}.backends.TransportBackendDiscovery`,
       `${transport}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`,
       `${transport}.scheduling.jobscheduling.JobInfoSchedulerService`,
     ]);
     expect(manifest).toContain('"android.webkit.WebView.MetricsOptOut" android:value="true"');
+    expect(manifest).toContain('"android.webkit.WebView.EnableSafeBrowsing" android:value="false"');
   });
 
   test('nothing is backed up, and only the user’s work moves to a new phone', () => {

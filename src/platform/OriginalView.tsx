@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { fileUri, originalPath } from './folders';
 
@@ -10,10 +11,23 @@ interface Props {
 }
 
 export function OriginalView({ localPath, fileType, label }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [problem, setProblem] = useState<'password' | 'damaged' | 'picture'>();
+  if (problem) {
+    return (
+      <Text role="alert" style={styles.problem}>
+        {t(`materials.${problem}`)}
+      </Text>
+    );
+  }
   const source = { uri: fileUri(originalPath(localPath)) };
   return fileType === 'pdf' ? (
     <View aria-label={label} style={styles.fill}>
-      <Pdf source={source} style={styles.fill} />
+      <Pdf
+        source={source}
+        style={styles.fill}
+        onError={error => setProblem(/Password required/.test(`${error}`) ? 'password' : 'damaged')}
+      />
     </View>
   ) : (
     // Android cannot draw a very large photo unless it is shrunk while decoding.
@@ -22,9 +36,13 @@ export function OriginalView({ localPath, fileType, label }: Props): ReactElemen
       source={source}
       resizeMode="contain"
       resizeMethod="resize"
+      onError={() => setProblem('picture')}
       style={styles.fill}
     />
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, width: '100%' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, width: '100%' },
+  problem: { padding: 24, fontSize: 16, textAlign: 'center' },
+});

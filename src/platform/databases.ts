@@ -35,6 +35,8 @@ async function installBible(): Promise<string> {
 
 function connect(name: string): Database {
   const connection = open({ name, location: FOLDER });
+  // Before Android 13, SQLite finds no folder for temporary files, and a large sort or write fails.
+  connection.execute('PRAGMA temp_store = MEMORY');
   // The library runs calls on a pool of threads, where a read could land inside a transaction.
   let last: Promise<unknown> = Promise.resolve();
   function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {

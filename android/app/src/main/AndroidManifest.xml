@@ -41,6 +41,17 @@
       </activity>
 
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
+      <!-- The editor loads no address, so it needs no lists from Google. -->
+      <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
+
+      <!-- At each launch, AppCompat would ask Play services to fetch an emoji font. -->
+      <provider
+        android:name="androidx.startup.InitializationProvider"
+        android:authorities="${applicationId}.androidx-startup"
+        android:exported="false"
+        tools:node="merge">
+        <meta-data android:name="androidx.emoji2.text.EmojiCompatInitializer" tools:node="remove" />
+      </provider>
 
       <!-- ML Kit sends its usage reports through these, and has no switch of its own. -->
       <service
