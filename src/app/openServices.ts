@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { newWriter } from '../domain/ids';
 import { createImporter } from '../extraction/importer';
 import { openDatabases } from '../platform/databases';
@@ -10,7 +11,8 @@ import { openLibrary } from '../storage/openLibrary';
 import { createSearch } from '../storage/search/search';
 import { createSync } from '../sync/sync';
 
-export async function openServices(): Promise<Services> {
+/** Once, although Android mounts the app again after a change of font size or language. */
+export const openServices = once(async (): Promise<Services> => {
   const databases = await openDatabases();
   const [bible, library] = await Promise.all([
     openBible(databases.bible),
@@ -20,4 +22,4 @@ export async function openServices(): Promise<Services> {
   startSync(sync);
   const importer = createImporter(library, { files: keptFiles, engines: documentEngines });
   return { bible, library, search: createSearch(databases.bible, library), importer, sync };
-}
+});

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useDialogFocus } from '../../platform/focus';
 import { onDismiss } from '../../platform/keys';
@@ -25,28 +25,33 @@ export function Confirm(props: ConfirmProps): ReactElement {
   useEffect(() => onDismiss(props.onCancel), [props.onCancel]);
   return (
     <Portal>
-      <Dialog
-        visible
-        onDismiss={props.onCancel}
-        style={{ width: 340, maxWidth: '92%', alignSelf: 'center' }}
-      >
-        <View ref={dialog} role="alertdialog" aria-label={props.question} aria-modal>
-          <Dialog.Content style={{ gap: layout.padded.gap }}>
-            <Label role="alert">{props.question}</Label>
-            {props.children}
-          </Dialog.Content>
-          <Dialog.Actions>
-            <Action onPress={props.onCancel}>
-              {t(props.action ? 'common.cancel' : 'common.close')}
-            </Action>
-            {props.action !== undefined && (
-              <Action mode="contained" onPress={props.onConfirm}>
-                {props.action}
-              </Action>
-            )}
-          </Dialog.Actions>
+      {/* Paper centres a dialog on the screen, keyboard or not. */}
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={layout.fill}>
+          <Dialog
+            visible
+            onDismiss={props.onCancel}
+            style={{ width: 340, maxWidth: '92%', alignSelf: 'center' }}
+          >
+            <View ref={dialog} role="alertdialog" aria-label={props.question} aria-modal>
+              <Dialog.Content style={{ gap: layout.padded.gap }}>
+                <Label role="alert">{props.question}</Label>
+                {props.children}
+              </Dialog.Content>
+              <Dialog.Actions>
+                <Action onPress={props.onCancel}>
+                  {t(props.action ? 'common.cancel' : 'common.close')}
+                </Action>
+                {props.action !== undefined && (
+                  <Action mode="contained" onPress={props.onConfirm}>
+                    {props.action}
+                  </Action>
+                )}
+              </Dialog.Actions>
+            </View>
+          </Dialog>
         </View>
-      </Dialog>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }
