@@ -65,7 +65,7 @@ const SECOND_SCHEMA = [
   `CREATE TABLE batch (
      id INTEGER PRIMARY KEY, name TEXT UNIQUE, fullness REAL, stale INTEGER, replacedAt INTEGER)`,
   `CREATE TABLE batch_record (batch INTEGER, kind TEXT, recordId TEXT, updatedAt INTEGER,
-     deleted INTEGER, PRIMARY KEY (recordId, kind, batch)) WITHOUT ROWID`,
+     vector TEXT, deleted INTEGER, PRIMARY KEY (recordId, kind, batch)) WITHOUT ROWID`,
   'CREATE INDEX batch_record_batch ON batch_record (batch)',
   'ALTER TABLE material_file ADD COLUMN attempts INTEGER NOT NULL DEFAULT 0',
   'CREATE TABLE sync_state (account TEXT, lastSyncAt INTEGER)',

@@ -1,8 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { readdirSync, readFileSync } from 'node:fs';
 import { emptyLibrary, reflection } from '../../test/library';
+import { openNodeDatabase } from '../../tools/nodeDatabase';
 import { wordingOf } from '../domain/conflicts';
 import { RECORD_KINDS } from '../domain/records';
+import { openLibrary } from '../storage/openLibrary';
 import { countTags, findOrCreateTags, readTags, renameTag } from '../storage/queries/labels';
 import { adoptAccount } from '../storage/queries/ledger';
 import { deleteMaterial, readMaterialText } from '../storage/queries/materials';
@@ -249,6 +251,20 @@ test('an emptied cloud is filled again, and another account gets nothing unasked
   await adoptAccount(a.library.database, 'stranger');
   await a.sync();
   expect([...files.values()].join()).toContain('kept');
+});
+
+test('of two edits of one instant, the winner is sent again when only its file is lost', async () => {
+  const files = new Map();
+  const libraries = await Promise.all(
+    ['a', 'b', 'c'].map(name => openLibrary(openNodeDatabase(), name, () => 1)),
+  );
+  const [loser, winner, late] = libraries;
+  const sync = library => syncRound(library, createMemoryStore(files), new Map(), 1);
+  await loser.write([note('n', 'loses')]).then(() => sync(loser));
+  await winner.write([note('n', 'wins')]).then(() => sync(winner));
+  files.delete([...files.keys()][1]);
+  await sync(winner).then(() => sync(late));
+  expect(await late.get('reflection', 'n')).toMatchObject({ bodyText: 'wins' });
 });
 
 test('an edit made during an upload is sent the next time', async () => {

@@ -1,4 +1,5 @@
 import { RECORD_KINDS, type RecordKey, type Version } from '../../domain/records';
+import { spellVector } from '../../domain/versions';
 import { LISTED, type Database, type Statement } from '../database';
 
 // The ledger: which cloud files this device has applied, and which versions each of them holds.
@@ -23,10 +24,11 @@ const EVERY_RECORD = RECORD_KINDS.map(kind => `SELECT '${kind}' AS kind, id FROM
 /** A deleted material's text is kept for 30 days, but goes to no cloud or backup meanwhile. */
 const HIDDEN_TEXT = `(SELECT id FROM materialText
   WHERE deleted = 0 AND materialId IN (SELECT id FROM material WHERE deleted = 1))`;
+/** Versions are ordered as `winsOver` orders them. */
 const heldElsewhere = (comparison: '>' | '>=', others: string): string =>
   `EXISTS (SELECT 1 FROM batch_record AS other
    WHERE other.recordId = held.recordId AND other.kind = held.kind
-   AND other.updatedAt ${comparison} held.updatedAt AND ${others})`;
+   AND (other.updatedAt, other.vector) ${comparison} (held.updatedAt, held.vector) AND ${others})`;
 
 export const everyRecord = (database: Database): Promise<RecordKey[]> =>
   database.all(`SELECT * FROM (${EVERY_RECORD}) WHERE id NOT IN ${HIDDEN_TEXT}`);
@@ -52,8 +54,8 @@ export const adoptAccount = (database: Database, account: string): Promise<void>
   ]);
 
 export function noteBatch(name: string, fullness: number, held: readonly Version[]): Statement[] {
-  const rows = held.map(({ kind, id, updatedAt, deleted }) => [kind, id, updatedAt, +deleted]);
-  const columns = [0, 1, 2, 3].map(index => `json_extract(value, '$[${index}]')`).join();
+  const rows = held.map(v => [v.kind, v.id, v.updatedAt, spellVector(v.vector), +v.deleted]);
+  const columns = [0, 1, 2, 3, 4].map(index => `json_extract(value, '$[${index}]')`).join();
   return [
     { sql: 'INSERT INTO batch (name, fullness, stale) VALUES (?, ?, 0)', params: [name, fullness] },
     {

@@ -1,6 +1,6 @@
 <!--
   From Android 12, allowBackup="false" does not stop a move to a new phone. Only the user's work goes
-  along: the preferences hold this device's sync writer id, and the Bible is copied anew.
+  along: the preferences belong to this device, and the Bible is copied anew.
 -->
 <data-extraction-rules>
     <device-transfer>
