@@ -82,3 +82,12 @@ test('the interface switches to English', async ({ app }) => {
   await app.tap('Back');
   await expect(app.button('Write outline')).toBeVisible();
 });
+
+test('a covered reader goes on drawing only the verses in view', async ({ app, page }) => {
+  await app.read('PSA.119');
+  await app.verse('PSA.119.1').waitFor();
+  await app.tap('요약');
+  await app.field('내용').fill('요약');
+  await app.save();
+  expect(await page.getByTestId(/^verse-/).count()).toBeLessThan(40);
+});

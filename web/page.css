@@ -47,3 +47,8 @@ textarea:focus {
   display: block;
   width: 100%;
 }
+/* A covered screen keeps its size: a list whose rows measure nothing would draw every one. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

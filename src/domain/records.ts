@@ -85,14 +85,10 @@ export interface RecordStamp {
 
 export type UserRecord<Kind extends RecordKind> = RecordFields[Kind] & RecordStamp;
 
-export type Highlight = UserRecord<'highlight'>;
 export type PhraseMemo = UserRecord<'phraseMemo'>;
-export type Reflection = UserRecord<'reflection'>;
 export type Folder = UserRecord<'folder'>;
-export type Summary = UserRecord<'summary'>;
 export type Outline = UserRecord<'outline'>;
 export type Material = UserRecord<'material'>;
-export type MaterialText = UserRecord<'materialText'>;
 export type MaterialLink = UserRecord<'materialLink'>;
 export type Bookmark = UserRecord<'bookmark'>;
 export type Tag = UserRecord<'tag'>;

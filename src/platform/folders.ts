@@ -10,7 +10,7 @@ export const fileUri = (path: string): string =>
   `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 /** A new name among the caches, which the system clears if a crash leaves the file behind. */
-export const scratchPath = (): string => `${files.CachesDirectoryPath}/${uuid()}`;
+const scratchPath = (): string => `${files.CachesDirectoryPath}/${uuid()}`;
 
 export async function removeIfPresent(path: string): Promise<void> {
   if (await files.exists(path)) await files.unlink(path);

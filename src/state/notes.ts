@@ -15,7 +15,7 @@ import { useQuery } from './services';
 import { usePaged, type Paged } from './usePaged';
 
 export { deleteLabel, renameFolder, renameTag } from '../storage/queries/labels';
-export type { ItemFilter, ListedItem, TagCount };
+export type { ItemFilter, ListedItem };
 
 const TAGGED = ['reflection', 'summary', 'material'] as const;
 

@@ -47,7 +47,7 @@ export const rowKey = (key: VerseKey): VerseKey => combinedRows.get(key)?.first 
 /** The last verse number that this verse's row covers: Romans 9:1 gives Romans 9:2. */
 export const rowLastKey = (key: VerseKey): VerseKey => combinedRows.get(key)?.last ?? key;
 
-export function verseExists(book: number, chapter: number, verse: number): boolean {
+function verseExists(book: number, chapter: number, verse: number): boolean {
   return Number.isInteger(verse) && verse >= 1 && verse <= verseCount(book, chapter);
 }
 

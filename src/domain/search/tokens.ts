@@ -2,7 +2,7 @@ import { foldText, markOldEndings, SPACE } from './letters';
 
 /** Suffixes that let the index alone apply the spacing rule. */
 export const STARTS_WORD = 's';
-export const CROSSES_SPACE = 'x';
+const CROSSES_SPACE = 'x';
 /** Completes the pair of a text's last letter. */
 const END = '¶';
 
