@@ -11,7 +11,7 @@ export type IconName = MaterialDesignIconsIconName;
 export const KIND_ICONS = {
   reflection: 'note-text-outline',
   summary: 'text-box-outline',
-  material: 'file-document-outline',
+  material: 'paperclip',
 } as const;
 
 interface IconProps {

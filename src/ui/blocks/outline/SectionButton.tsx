@@ -78,7 +78,7 @@ export function SectionButton({ section, side, links }: SectionButtonProps): Rea
     <>
       <Tap
         aria-label={t('outlines.sectionMenu', { heading: section.heading, reflection, material })}
-        style={layout.row}
+        style={[layout.row, { paddingLeft: space.xs }]}
         onPress={() => setOpen(true)}
       >
         {linked.length === 0 && <Icon icon="dots-vertical" size={18} tone="primary" />}
