@@ -11,7 +11,7 @@ export interface PinnedSource {
 /** Each source's files, by their path in its repository. */
 export type Sources = Record<string, Map<string, Buffer>>;
 
-class MissingSourceError extends Error {}
+export class MissingSourceError extends Error {}
 
 interface Origin {
   /** A mirror laid out as `<owner>/<repo>/<commit>/<path>`. */

@@ -3,7 +3,7 @@ import type { Verse } from '../../src/domain/bible/verse';
 import { rowLastKey } from '../../src/domain/bible/verseKey';
 import { fromEnglish } from './numbering';
 
-const KJV_FILE = require.resolve('kjv/json/verses-1769.json');
+export const KJV_FILE = require.resolve('kjv/json/verses-1769.json');
 
 /** Only the KJV has these two in the other order. */
 const SWAPPED: Record<string, number> = { 'Philippians 1:16': 17, 'Philippians 1:17': 16 };
