@@ -1,28 +1,36 @@
 import { getChoseong } from 'es-hangul';
 import { BOOKS, type Book } from '../bible/books';
 
-/** Other names that people write, by book code. */
+/** Other names that people write, common misspellings among them, folded and by book code. */
 const ALIASES: Record<string, string> = {
   EXO: '출애굽 ex',
   DEU: 'dt',
   JDG: 'judg',
+  '1SA': '사무엘서상 사무엘기상',
+  '2SA': '사무엘서하 사무엘기하',
   '1KI': '열왕상 1kgs',
   '2KI': '열왕하 2kgs',
-  '1CH': '역대기상',
-  '2CH': '역대기하',
+  '1CH': '역대기상 역대지상',
+  '2CH': '역대기하 역대지하',
+  NEH: '느헤미아',
   PSA: 'ps psalm',
   SNG: 'song songofsongs',
-  LAM: '애가',
+  JER: '예레미아',
+  LAM: '애가 예레미아애가',
   MAT: 'mt',
   MRK: 'mk',
   LUK: 'lk',
   JHN: 'jn',
-  '1JN': '요한1서 요1서',
-  '2JN': '요한2서 요2서',
-  '3JN': '요한3서 요3서',
+  ACT: '행전',
+  COL: '골로세서',
+  '1TH': '데살로니카전서',
+  '2TH': '데살로니카후서',
+  '1JN': '요한1서 요1서 요한ⅰ서 요한i서',
+  '2JN': '요한2서 요2서 요한ⅱ서 요한ii서',
+  '3JN': '요한3서 요3서 요한ⅲ서 요한iii서',
   PHM: 'phlm',
   JUD: 'jude',
-  REV: '계시록',
+  REV: '계시록 묵시록 요한묵시록',
 };
 
 /** Book names are compared without case, spaces or full stops. */
@@ -31,7 +39,7 @@ export const foldName = (name: string): string => name.toLowerCase().replace(/[\
 function namesOf({ code, name, koShort }: Book): string[] {
   const english = foldName(name.en);
   const stem = name.ko.replace(/(?<=..)(복음|서)$/, '');
-  const korean = [name.ko, koShort, `${name.ko}서`, stem];
+  const korean = [name.ko, koShort, `${name.ko}서`, `${name.ko}기`, stem];
   const abbreviations = [3, 4, 5, 6].map(length => english.slice(0, length));
   const withRomanNumeral = [english, ...abbreviations.slice(1)].map(form =>
     form.replace(/^\d/, digit => 'i'.repeat(Number(digit))),

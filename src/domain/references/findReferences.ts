@@ -1,8 +1,8 @@
-import type { Book } from '../bible/books';
 import type { Passage } from '../bible/passage';
 import { chapterOf } from '../bible/verseKey';
-import { bookNamed } from './bookNames';
+import { isEverydayUse, isEverydayWord, type Excerpt } from './everydayWords';
 import { after, plainSigns, readSpan, resolveSpan, type Span } from './grammar';
+import { LONGEST_NAME, nameBefore, type Name } from './nameBefore';
 
 export interface Mention {
   passage: Passage;
@@ -10,20 +10,6 @@ export interface Mention {
   offset: number;
 }
 
-const LONGEST_NAME = 18;
-/** Columns and OCR leave wide gaps. Only a name too long to be chance is trusted across one. */
-const WIDEST_GAP = 60;
-const DISTINCT_NAME_LENGTH = 3;
-/** What may come between such a name and its numbers: 「요한복음」 3장, 요한복음의 3장, 요한복음(3:16). */
-const AFTER_DISTINCT_NAME = '」』》〉>”’의(';
-const LONGEST_KOREAN_NAME = 8;
-const LETTER = /[가-힣a-z]/i;
-/** Abbreviations that are also everyday words before a number: "about 5 sheets", "3 poems". */
-const EVERYDAY = new Set(
-  '약 단 전 시 말 수 사 유 나 호 미 신 행 계 합 아 애 에 막 대상 고전 요일'.split(' '),
-);
-const SMALL_COUNT = 10;
-const RATIO_OR_TIME = /\s*(?:(?:의\s*)?비율|정도|가량|경쟁|승리?(?![가-힣])|분(?![가-힣]))/y;
 const COUNTER = '(?:[년월일명개번권회시분원%쪽]|페이지|가지)';
 /** After a space, a counter's syllable may open another word (일하는) or a reference (시 24:1). */
 const COUNTED_THING = new RegExp(
@@ -31,71 +17,64 @@ const COUNTED_THING = new RegExp(
     String.raw`|\s*(?:\)\s*[가-힣]+\s*\d+:|\.\s*\d)`,
   'y',
 );
-const LIST_GOES_ON = /\s*(?:[,;·ㆍ・、]|[과와]|및)| (?=\d+절)/y;
+/** A verse's number takes only a particle or the like. Any other word is counted by it: 12사도. */
+const COUNTED_WORD =
+  /(?<=\s\d+)(?![은는이가을를의에와과도로으만라나입등참]|까지|부터|처럼|보다|말씀|[가-힣]+ ?\d+[:장편])[가-힣]/y;
+const LIST_GOES_ON = new RegExp(
+  [
+    String.raw`,?\s*(?:그리고|또는|이나)(?=\s*\d+\s*[절장편:])`,
+    String.raw`\s*(?:[,;·ㆍ・、]|[과와]|및)`,
+    String.raw` (?=\d+절)`,
+    // After only a space or a slash, 7:30 is more likely the hour.
+    String.raw`(?: ?/ ?| )(?=\d+:(?!0|[1-5]0|[14]5)\d)`,
+  ].join('|'),
+  'y',
+);
 const LIST_OF_CHAPTERS = /(?:\s*[,·ㆍ]\s*\d+){1,8}\s*[장편]/y;
-const CITATION_ENDS = /[ \t]*(?:[);,\r\n]|$)/y;
+const LIST_OF_VERSES = /(?:\s*[-,·ㆍ]\s*\d+){1,8}\s*절/y;
+const CITATION_OPENS = /\((?:(?:cf|참[조고])[\s.,:]*)?$/i;
+const CITATION_CLOSES = /\s*(?:참[조고]\s*)?[);]/y;
 
-interface Name {
-  book: Book;
-  folded: string;
-  offset: number;
-}
-
-/** The longest book name that ends just before a number and begins a word. */
-function nameBefore(text: string, number: number, floor: number): Name | undefined {
-  let [folded, found]: [string, Name?] = [''];
-  let needsDistinctName = false;
-  const reach = Math.max(floor, number - WIDEST_GAP);
-  for (let offset = number - 1; offset >= reach && folded.length < LONGEST_NAME; offset--) {
-    const character = text.charAt(offset);
-    if (character <= ' ' || (character === '.' && /[a-z]/.test(text.charAt(offset - 1)))) continue;
-    if (character === '제' && !folded) continue;
-    if (!folded && AFTER_DISTINCT_NAME.includes(character)) {
-      needsDistinctName = true;
-      continue;
-    }
-    if (!LETTER.test(character) && !'123'.includes(character)) break;
-    folded = character.toLowerCase() + folded;
-    if (folded.length > LONGEST_KOREAN_NAME && character >= '가') break;
-    const book = bookNamed(folded);
-    if (!book || /[a-z]/.test(character)) continue;
-    const isApart = needsDistinctName || number - offset > LONGEST_NAME;
-    if (isApart && folded.length < DISTINCT_NAME_LENGTH) continue;
-    const before = text.charAt(offset - 1);
-    // In 3시 and 1호 the syllable counts the number before it.
-    const isCounter = EVERYDAY.has(folded) && offset > floor && /\d/.test(before);
-    const beginsWord = (!LETTER.test(before) && !isCounter) || folded === book.name.ko;
-    if (beginsWord) found = { book, folded, offset };
-  }
-  return found;
-}
+const CONTEXT_LENGTH = 12;
 
 const follows = (pattern: RegExp, text: string, span: Span): boolean =>
   after(pattern, text, span.next) !== undefined;
 
-function isReference(text: string, { book, folded, offset }: Name, span: Span): boolean {
+const excerptOf = (text: string, start: number, end: number, floor: number): Excerpt => ({
+  before: text.slice(Math.max(0, start - CONTEXT_LENGTH), start).replace(/^[^]*[\r\n]/, ''),
+  written: text.slice(start, end),
+  after: text.slice(end, end + CONTEXT_LENGTH).replace(/[\r\n][^]*/, ''),
+  joint: floor > 0 && start - floor < CONTEXT_LENGTH ? text.slice(floor, start).trim() : '',
+});
+
+/** `floor` is where the reference before this one ended, or 0. */
+function isReference(text: string, name: Name, span: Span, floor: number): boolean {
+  const { book, folded, offset } = name;
+  const isEveryday = isEverydayWord(folded);
+  if (span.from.unit === 'pair' && !isEveryday) return true;
+  const excerpt = excerptOf(text, offset, span.next, floor);
+  const meansBook = !isEveryday || !isEverydayUse(folded, span, excerpt);
+  if (span.from.unit === 'pair') return meansBook;
+  // 창세기(50장) says how long the book is, and a full stop may have ended a sentence.
+  if (/\(\s*\d|[가-힣]\./.test(excerpt.written)) return false;
+  const opensCitation = excerpt.joint === ';' || CITATION_OPENS.test(excerpt.before);
+  if (opensCitation && follows(CITATION_CLOSES, text, span)) return true;
   const units = [span.from.unit, span.to?.unit];
-  const bracketed = text[offset - 1] === '(' && text[span.next] === ')';
-  const written = text.slice(offset, span.next);
-  if (span.from.unit === 'pair') {
-    if (!EVERYDAY.has(folded)) return true;
-    const mayBeDecimal = /\d\.\d+$/.test(written);
-    return mayBeDecimal ? follows(CITATION_ENDS, text, span) : !follows(RATIO_OR_TIME, text, span);
-  }
-  // 창세기(50장) says how long the book is.
-  if (written.includes('(')) return false;
-  if (units.includes('chapter') || follows(LIST_OF_CHAPTERS, text, span)) {
-    return bracketed || !EVERYDAY.has(folded) || span.from.number > SMALL_COUNT;
-  }
-  return bracketed || (book.verseCounts.length === 1 && units.includes('verse'));
+  if (units.includes('chapter') || follows(LIST_OF_CHAPTERS, text, span)) return meansBook;
+  if (book.verseCounts.length > 1) return false;
+  if (units.includes('verse') || follows(LIST_OF_VERSES, text, span)) return true;
+  // A bare 1 may be the book's only chapter.
+  const isVerse = span.from.number > 1 || span.to !== undefined;
+  return isVerse && !isEveryday && /^\s*(?:[,;)]|\.?$)/.test(excerpt.after);
 }
 
 function continuesList(text: string, span: Span, previous: Passage): boolean {
   if (span.from.unit !== 'bare' || span.to)
     return !previous.wholeChapters || span.from.unit !== 'verse';
   const opensName = /^\s*[A-Z][a-z]+\.? \d/.test(text.slice(span.next, span.next + LONGEST_NAME));
-  if (previous.wholeChapters) return follows(LIST_OF_CHAPTERS, text, span);
-  return !opensName && !follows(COUNTED_THING, text, span);
+  if (previous.wholeChapters)
+    return follows(LIST_OF_CHAPTERS, text, span) || follows(CITATION_CLOSES, text, span);
+  return !opensName && !follows(COUNTED_THING, text, span) && !follows(COUNTED_WORD, text, span);
 }
 
 /** Every valid reference in a document, in order. */
@@ -107,7 +86,7 @@ export function findReferences(document: string): Mention[] {
   for (let match = numbers.exec(text); match; match = numbers.exec(text)) {
     const name = nameBefore(text, match.index, floor);
     let span = name && readSpan(text, match.index);
-    if (!name || !span || !isReference(text, name, span)) continue;
+    if (!name || !span || !isReference(text, name, span, floor)) continue;
     let offset = name.offset;
     let chapter: number | undefined;
     while (span) {

@@ -41,9 +41,9 @@ export interface Span {
 
 const HALF = String.raw`(?:\s?[상하]반절|[상중하](?![가-힣])|[abc](?![a-z]))?`;
 const ENDS_AS_VERSE = String.raw`(?=\d+${HALF}\s*(?:[-,·]\s*\d|\)|$))`;
-const CALLED_VERSE = String.raw`(?=\d+${HALF}(?:\s*(?:[-,·과와]|에서|부터)\s*\d+${HALF}){0,8}\s*[절節])`;
+const CALLED_VERSE = String.raw`(?=\d+${HALF}(?:\s*(?:[-,·과와]|에서|부터|내지)\s*\d+${HALF}){0,8}\s*[절節])`;
 /** On a new line, only 절 tells a chapter's verse from the number of a heading. */
-const TO_VERSE = String.raw`(?:[의,]?\s*(?:제\s*)?${CALLED_VERSE}|[ \t]*(?:제\s*)?${ENDS_AS_VERSE})`;
+const TO_VERSE = String.raw`(?:(?:[의,]| ?:)?\s*(?:제\s*)?${CALLED_VERSE}|:?[ \t]*(?:제\s*)?${ENDS_AS_VERSE})`;
 /** 요 3;16 is a colon typed without Shift. */
 const COLON = String.raw`(?:\s*:\s*|\.|;(?<=[가-힣] ?\d{1,3};))`;
 const SPOT = new RegExp(
@@ -52,7 +52,7 @@ const SPOT = new RegExp(
     String.raw`${HALF}(\s*[절節]${HALF})?`,
   'y',
 );
-const THROUGH = /\s*(?:--?|부터|에서)|로(?=\s*\d+\s*절)/y;
+const THROUGH = /\s*(?:--?|부터|에서(?:부터)?|내지)|(?:로|\s*이하)(?=\s*\d+\s*절)/y;
 /** A bullet on the next line, or a dash before an aside such as a year. */
 const OTHER_DASH = /[ \t\r]*\n\s*- | +- *\d+[년월일명개번]/y;
 const CLOSING = /\s*까지/y;
