@@ -3,10 +3,10 @@ import NetInfo from '@react-native-community/netinfo';
 // Left on, the library would test the connection against a server of Google's.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-export function onReconnect(act: () => void): void {
-  let connected = true;
+/** Tells of each change, counting from online. */
+export function onConnectivity(tell: (online: boolean) => void): void {
+  let online = true;
   NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected && !connected) act();
-    connected = Boolean(isConnected);
+    if (isConnected !== null && isConnected !== online) tell((online = isConnected));
   });
 }

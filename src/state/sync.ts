@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { clouds } from '../platform/clouds';
 import { saveText } from '../platform/files';
-import { onReconnect } from '../platform/network';
+import { onConnectivity } from '../platform/network';
 import { pickFiles } from '../platform/pickers';
 import { preferences } from '../platform/preferences';
 import type { Library } from '../storage/library';
@@ -23,7 +23,7 @@ export function startSync(sync: Sync): void {
   const chosen = preferences.read(CHOICE_KEY);
   void sync.use(clouds.find(cloud => !cloud.connect || cloud.id === chosen));
   AppState.addEventListener('change', state => sync.setForeground(state === 'active'));
-  onReconnect(() => void sync.now());
+  onConnectivity(sync.setOnline);
 }
 
 export function useSyncState(): SyncState {

@@ -42,6 +42,21 @@ test.each(['offline', 'disabled'])('while %s, changes queue across a restart', a
   expect(files.size).toBe(1);
 });
 
+test('a synced folder takes changes without a network, and the status says offline', async () => {
+  const files = new Map();
+  const a = await device(files);
+  const { lastSyncAt } = a.sync.state.get();
+  a.store.uploadDays = 30;
+  a.sync.setOnline(false);
+  await a.library.write([reflection('one')]);
+  await wait(60);
+  expect(files.size).toBe(1);
+  expect(a.sync.state.get()).toMatchObject({ status: 'offline', lastSyncAt });
+  a.sync.setOnline(true);
+  await wait(0);
+  expect(a.status()).toBe('idle');
+});
+
 test('errors back off, and "Sync now" does not wait', async () => {
   const a = await device(new Map());
   const asked = jest.spyOn(a.store, 'status');

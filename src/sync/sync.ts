@@ -34,6 +34,7 @@ export interface Sync {
   acceptAccount(): Promise<void>;
   /** Polls run only in the foreground. */
   setForeground(active: boolean): void;
+  setOnline(connected: boolean): void;
 }
 
 type Outcome = Pick<SyncState, 'status' | 'problem' | 'lastError'>;
@@ -52,7 +53,7 @@ export async function createSync(library: Library): Promise<Sync> {
   const unreadable: Unreadable = new Map();
   let cloud: Cloud | undefined;
   let otherAccount: string | undefined;
-  let [failures, rereadAt, foreground] = [0, 0, true];
+  let [failures, rereadAt, foreground, online] = [0, 0, true, true];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRound = Promise.resolve();
   let waitingRound: Promise<void> | undefined;
@@ -66,6 +67,8 @@ export async function createSync(library: Library): Promise<Sync> {
       rereadAt = Date.now() + REREAD_MS;
     }
     await syncRound(library, store, unreadable, Date.now());
+    // A synced folder takes files without a network, but they have not left the device.
+    if (!online && store.uploadDays > 0) throw new CloudError('offline');
     await noteSyncTime(library.database, Date.now());
     const [[name, problem] = []] = unreadable;
     tell(problem ? { status: 'error', problem, lastError: name } : { status: 'idle' }, Date.now());
@@ -118,6 +121,10 @@ export async function createSync(library: Library): Promise<Sync> {
       if (active) return void run();
       clearTimeout(timer);
       afterEdit.flush();
+    },
+    setOnline(connected) {
+      online = connected;
+      void run(!connected);
     },
   };
 }
