@@ -47,8 +47,13 @@ class Sectors {
     let length = 0;
     for (let sector = start; sector < FIRST_MARKER && length < wanted;) {
       const from = sector * this.sectorBytes;
-      const to = Math.min(from + this.sectorBytes, from + wanted - length);
-      if (to > this.bytes.length) throw damaged('is cut short');
+      let to = Math.min(from + this.sectorBytes, from + wanted - length);
+      if (to > this.bytes.length) {
+        // Not every program pads the file's last sector.
+        to = this.bytes.length;
+        const endsChain = size === undefined && from < to && this.nextOf(sector) >= FIRST_MARKER;
+        if (!endsChain) throw damaged('is cut short');
+      }
       if (this.taken[sector]) throw damaged('uses a sector twice');
       this.taken[sector] = 1;
       const run = runs[runs.length - 1];

@@ -56,6 +56,6 @@ export function* readHwp5(bytes: Uint8Array, expander: Expander, text: DocumentT
       text.add(records.textOf(piece));
       yield;
     }
-    records.end();
+    text.add(records.end());
   }
 }

@@ -3,8 +3,8 @@ import type { Expander, Steps } from './expander';
 import { readXmlParagraphs, type Vocabulary } from './xmlParagraphs';
 
 const HWPML: Vocabulary = {
-  paragraph: 'P',
-  text: 'CHAR',
+  paragraphs: new Set(['P', 'SUBTEXT']),
+  texts: new Set(['CHAR', 'MAINTEXT', 'SUBTEXT']),
   characters: new Map([
     ['TAB', '\t'],
     ['LINEBREAK', '\n'],

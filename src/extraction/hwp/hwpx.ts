@@ -13,8 +13,8 @@ const MANIFEST = 'META-INF/manifest.xml';
 const SECTION = /(?:^|\/)(section\d+\.xml)$/i;
 
 const OWPML: Vocabulary = {
-  paragraph: 'p',
-  text: 't',
+  paragraphs: new Set(['p', 'subText']),
+  texts: new Set(['t', 'mainText', 'subText']),
   characters: new Map([
     ['tab', '\t'],
     ['lineBreak', '\n'],
@@ -25,6 +25,7 @@ const OWPML: Vocabulary = {
   ]),
   // A switch's `default` repeats its `case` for older programs.
   unread: new Set(['hiddenComment', 'default']),
+  deletion: { start: 'deleteBegin', end: 'deleteEnd' },
 };
 
 type Parts = Map<string, ZipPart>;

@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { Zip, ZipDeflate } from 'fflate';
+import mapKeys from 'lodash/mapKeys';
 import { deflateRawSync } from 'node:zlib';
 import {
   compoundFile,
@@ -47,6 +48,34 @@ describe('HWP 5', () => {
     expect(text.replace(/\n+/g, '\n')).toBe(`${SERMON_TEXT}\n`);
   });
 
+  test('puts a glossed word back into its sentence, wherever the section is cut', async () => {
+    const counted = text => Buffer.from(String.fromCharCode(text.length) + text, 'utf16le');
+    const glossed = (level, ...texts) =>
+      record(
+        71,
+        level,
+        Buffer.concat([Buffer.from('tudt'), ...texts.map(counted), Buffer.alloc(20)]),
+      );
+    const gap = wideControl(23);
+    const section = Buffer.concat([
+      paragraph(`${gap}${wideControl(11)}본문은 ${gap} 1:1`),
+      control('tcps', []),
+      control('tbl ', [`칸의 ${gap}로`]),
+      glossed(3, '은혜', '카리스'),
+      glossed(1, '창세기', '創世記'),
+      paragraph(`맺음${gap}말`),
+    ]);
+    const expected = '본문은 창세기 1:1\n칸의 은혜로\n카리스\n創世記\n맺음말';
+    expect(await read(hwp5([section]))).toBe(expected);
+    const records = new SectionRecords();
+    const text = [...section].map(byte => records.textOf(Uint8Array.of(byte))).join('');
+    expect((text + records.end()).replace(/\n+/g, '\n')).toBe(`${expected}\n`);
+  });
+
+  test('is read when its last sector is not padded', async () => {
+    expect(await read(hwp5([paragraph('맺음말')], 0).subarray(0, -64))).toBe('맺음말');
+  });
+
   test('orders sections by number', async () => {
     const lines = Array.from({ length: 12 }, (_, number) => `구역 ${number}`);
     expect(await read(hwp5(lines.map(line => paragraph(line))))).toBe(lines.join('\n'));
@@ -80,6 +109,27 @@ describe('HWPX', () => {
     expect(await read(hwpx([body]))).toBe('요 3:16\tQ&A\n끝\n각주');
   });
 
+  test('keeps a glossed word in its sentence', async () => {
+    const glossed =
+      '<hp:dutmal><hp:mainText>창세기</hp:mainText><hp:subText>創世記</hp:subText></hp:dutmal>';
+    const body = `<hp:p><hp:run>${glossed}<hp:t> 1:1</hp:t></hp:run></hp:p>`;
+    expect(await read(hwpx([body]))).toBe('창세기 1:1\n創世記');
+  });
+
+  test('leaves out tracked deletions, which end with their paragraph at the latest', async () => {
+    const body = [
+      '요 3:<hp:deleteBegin/>15<hp:deleteEnd/><hp:insertBegin/>16<hp:insertEnd/>',
+      '둘째<hp:deleteBegin/> 문단',
+      '끝',
+    ];
+    expect(await read(hwpx([body.map(hwpxParagraph).join('')]))).toBe('요 3:16\n둘째\n끝');
+  });
+
+  test('is read when its paths have backslashes', async () => {
+    const parts = mapKeys(hwpxParts([hwpxParagraph('끝')]), (_, path) => path.replace('/', '\\'));
+    expect(await read(zip(parts))).toBe('끝');
+  });
+
   test('follows the spine', async () => {
     const parts = hwpxParts(['가', '나', '다'].map(hwpxParagraph), [2, 0, 1]);
     expect(await read(zip(parts))).toBe('다\n가\n나');
@@ -103,6 +153,12 @@ test('HWPML is read with its declared entity', async () => {
   const doctype = '\r\n<!DOCTYPE HWPML [\r\n<!ENTITY nbsp "&#160;">\r\n]>\r\n';
   const file = hwpml(hwpmlParagraph('시&nbsp;23편<TAB/>목자') + hwpmlParagraph('끝'), doctype);
   expect(await read(file)).toBe('시 23편\t목자\n끝');
+});
+
+test('HWPML keeps a glossed word in its sentence', async () => {
+  const glossed = '<DUTMAL><MAINTEXT>시편</MAINTEXT><SUBTEXT>詩篇</SUBTEXT></DUTMAL>';
+  const file = hwpml(`<P><TEXT>${glossed}<CHAR> 23편</CHAR></TEXT></P>`);
+  expect(await read(file)).toBe('시편 23편\n詩篇');
 });
 
 describe('a long section', () => {

@@ -1,10 +1,13 @@
 import { ExtractionError } from '../problems';
+import { TextWithGaps } from './textWithGaps';
 
 const PARAGRAPH_TEXT = 67;
 const CONTROL_HEADER = 71;
 const SIZE_FOLLOWS = 0xfff;
-/** `tcmt`, as control ids are stored. */
-const HIDDEN_COMMENT = 0x74636d74;
+/** `tcmt`, `tdut` and `tcps`, as control ids are stored. */
+const [HIDDEN_COMMENT, GLOSSED_WORD, OVERLAID_SIGNS] = [0x74636d74, 0x74647574, 0x74637073];
+/** The code that stands in the text for either of the last two. */
+const GAP = 23;
 const NOT_HIDDEN = Infinity;
 
 const [TAB, LINE_FEED, SPACE, HYPHEN] = [0x09, 0x0a, 0x20, 0x2d];
@@ -21,6 +24,13 @@ const WIDE_CONTROL_BYTES = 16;
 const isWideControl = (code: number): boolean =>
   code > 0 && code < 24 && code !== 10 && code !== 13;
 
+/** A string that is stored after its length. */
+function stringAt(record: DataView, at: number): string {
+  const length = record.getUint16(at, true);
+  const codes = Array.from({ length }, (_, index) => record.getUint16(at + 2 + index * 2, true));
+  return String.fromCharCode(...codes);
+}
+
 /** Picks the text out of an HWP 5 section, which may arrive cut at any byte. */
 export class SectionRecords {
   /** The start of a header or character that the last piece cut through. */
@@ -28,14 +38,15 @@ export class SectionRecords {
   private bytesToSkip = 0;
   private textBytesLeft = 0;
   private hiddenBelowLevel = NOT_HIDDEN;
-  private codes: number[] = [];
+  private textLevel = 0;
+  private readonly codes: number[] = [];
+  private readonly text = new TextWithGaps();
 
   textOf(piece: Uint8Array): string {
     const bytes = new Uint8Array(this.carried.length + piece.length);
     bytes.set(this.carried);
     bytes.set(piece, this.carried.length);
     const view = new DataView(bytes.buffer);
-    this.codes = [];
     let at = this.bytesToSkip;
     while (at < bytes.length) {
       const next = this.textBytesLeft > 0 ? this.readText(bytes, at) : this.readHeader(view, at);
@@ -44,13 +55,28 @@ export class SectionRecords {
     }
     this.bytesToSkip = Math.max(0, at - bytes.length);
     this.carried = bytes.subarray(at);
-    return String.fromCharCode.apply(null, this.codes);
+    this.flushCodes();
+    return this.text.take();
   }
 
-  end(): void {
+  /** Returns the text that was still held back. */
+  end(): string {
     if (this.bytesToSkip > 0 || this.textBytesLeft > 0) {
       throw new ExtractionError('damaged', 'A section ends in the middle of a record.');
     }
+    return this.text.takeAll();
+  }
+
+  private flushCodes(): void {
+    this.text.add(String.fromCharCode.apply(null, this.codes));
+    this.codes.length = 0;
+  }
+
+  private readGlossedWord(record: DataView, level: number): void {
+    const word = stringAt(record, 4);
+    this.flushCodes();
+    this.text.fillGap(level, word);
+    this.text.add(`${stringAt(record, 6 + word.length * 2)}\n`);
   }
 
   /** Returns where to go on, which is `at` if the header is not all here yet. */
@@ -67,13 +93,22 @@ export class SectionRecords {
 
     if (level > this.hiddenBelowLevel) return body + size;
     this.hiddenBelowLevel = NOT_HIDDEN;
+    this.text.dropGapsBelow(level);
     if (tag === PARAGRAPH_TEXT) {
+      this.textLevel = level;
       this.textBytesLeft = size;
       return body;
     }
     if (tag === CONTROL_HEADER && size >= 4) {
       if (body + 4 > available) return at;
-      if (view.getUint32(body, true) === HIDDEN_COMMENT) this.hiddenBelowLevel = level;
+      const id = view.getUint32(body, true);
+      if (id === HIDDEN_COMMENT) this.hiddenBelowLevel = level;
+      // Mostly a number in a circle, which would run into the numbers beside it.
+      if (id === OVERLAID_SIGNS) this.text.fillGap(level, '');
+      if (id === GLOSSED_WORD && !isLong) {
+        if (body + size > available) return at;
+        this.readGlossedWord(new DataView(view.buffer, body, size), level);
+      }
     }
     return body + size;
   }
@@ -92,6 +127,10 @@ export class SectionRecords {
       }
       const shown = SHOWN_AS[code];
       if (shown) codes.push(shown);
+      if (code === GAP) {
+        this.flushCodes();
+        this.text.addGap(this.textLevel);
+      }
       at += isWideControl(code) ? WIDE_CONTROL_BYTES : 2;
     }
     if (recordEnd - at >= 2) {

@@ -4,13 +4,23 @@ import { parseXml, type XmlListener } from './xml';
 
 /** The element names of one of Hancom's two XML formats. */
 export interface Vocabulary {
-  paragraph: string;
-  text: string;
+  /** The gloss over a word (덧말) is in both sets: like a note, it gets a line of its own. */
+  paragraphs: ReadonlySet<string>;
+  texts: ReadonlySet<string>;
   /** Empty elements that stand for a character. */
   characters: ReadonlyMap<string, string>;
   unread: ReadonlySet<string>;
+  /** Empty elements around what a tracked change has deleted. */
+  deletion?: { start: string; end: string };
   /** Entities that the format declares beyond XML's five. */
   expandEntities?(text: string): string;
+}
+
+interface OpenParagraph {
+  line: number;
+  textDepth: number;
+  /** Kept by paragraph, so that a deletion without an end cannot swallow the document. */
+  inDeletion: boolean;
 }
 
 const FRAGMENT_LENGTH = 16 * 1024;
@@ -19,32 +29,37 @@ const FRAGMENT_LENGTH = 16 * 1024;
 class Paragraphs implements XmlListener {
   heldLength = 0;
   private lines: string[] = [];
-  private readonly openParagraphs: { line: number; textDepth: number }[] = [];
+  private readonly openParagraphs: OpenParagraph[] = [];
   private unreadDepth = 0;
 
   constructor(private readonly names: Vocabulary) {}
 
   open(name: string): void {
-    if (this.unreadDepth > 0 || this.names.unread.has(name)) {
+    const { names, current: outer } = this;
+    if (this.unreadDepth > 0 || names.unread.has(name)) {
       this.unreadDepth++;
-    } else if (name === this.names.paragraph) {
-      this.openParagraphs.push({ line: this.lines.push('') - 1, textDepth: 0 });
-    } else if (name === this.names.text) {
-      this.changeTextDepth(1);
-    } else {
-      const character = this.names.characters.get(name);
-      if (character) this.append(character);
+      return;
     }
+    if (names.paragraphs.has(name)) {
+      const line = this.lines.push('') - 1;
+      this.openParagraphs.push({ line, textDepth: 0, inDeletion: outer?.inDeletion ?? false });
+    }
+    if (names.texts.has(name)) this.changeTextDepth(1);
+    if (outer && name === names.deletion?.start) outer.inDeletion = true;
+    if (outer && name === names.deletion?.end) outer.inDeletion = false;
+    const character = names.characters.get(name);
+    if (character) this.append(character);
   }
 
   close(name: string): void {
     if (this.unreadDepth > 0) {
       this.unreadDepth--;
-    } else if (name === this.names.paragraph) {
+      return;
+    }
+    if (this.names.texts.has(name)) this.changeTextDepth(-1);
+    if (this.names.paragraphs.has(name)) {
       const isLast = this.openParagraphs.pop()?.line === this.lines.length - 1;
       if (isLast && !this.lines[this.lines.length - 1]) this.lines.pop();
-    } else if (name === this.names.text) {
-      this.changeTextDepth(-1);
     }
   }
 
@@ -62,7 +77,7 @@ class Paragraphs implements XmlListener {
     return finished;
   }
 
-  private get current(): { line: number; textDepth: number } | undefined {
+  private get current(): OpenParagraph | undefined {
     return this.openParagraphs[this.openParagraphs.length - 1];
   }
 
@@ -71,7 +86,7 @@ class Paragraphs implements XmlListener {
   }
 
   private append(text: string): void {
-    if (!this.current) return;
+    if (!this.current || this.current.inDeletion) return;
     this.lines[this.current.line] += text;
     this.heldLength += text.length;
   }

@@ -24,7 +24,9 @@ export function* zipParts(bytes: Uint8Array): Steps<Map<string, ZipPart>> {
     refuseOver(MAX_CONTAINER_ENTRIES, ++count, 'parts');
     const chunks: Uint8Array[] = [];
     const deflated = entry.compression === DEFLATE;
-    parts.set(entry.name, { chunks, deflated, statedBytes: entry.originalSize ?? 0 });
+    // Some ZIP tools on Windows write backslashes.
+    const path = entry.name.replace(/\\/g, '/');
+    parts.set(path, { chunks, deflated, statedBytes: entry.originalSize ?? 0 });
     entry.ondata = (error, chunk) => {
       if (error) throw new ExtractionError('unsupported', 'The ZIP uses an unknown compression.');
       chunks.push(chunk);
