@@ -1,9 +1,10 @@
 import debounce from 'lodash/debounce';
-import { useMemo, useState } from 'react';
+import noop from 'lodash/noop';
+import { useEffect, useMemo, useState } from 'react';
 import type { ResultGroup, SearchRequest } from '../domain/search/results';
 import { earlierQueries } from '../domain/search/typing';
 import { isEmpty } from '../storage/search/search';
-import { useQuery } from './services';
+import { useQuery, useServices } from './services';
 
 const TYPING_PAUSE = 120;
 const SEARCHED = [
@@ -26,7 +27,10 @@ interface Searching {
 export function useSearch(options: Omit<SearchRequest, 'query'>): Searching {
   const [query, setQuery] = useState('');
   const type = useMemo(() => debounce(setQuery, TYPING_PAUSE), []);
-  const { data, error } = useQuery(['search', query, options], SEARCHED, async ({ search }) => {
+  const { search } = useServices();
+  // While the user types. A failure here shows when the search itself meets it.
+  useEffect(() => void search.prepare(options.meaning).catch(noop), [search, options.meaning]);
+  const { data, error } = useQuery(['search', query, options], SEARCHED, async () => {
     // A half-typed syllable finds what the query found a keystroke ago.
     for (const tried of [query, ...earlierQueries(query)]) {
       const groups = await search.find({ ...options, query: tried });

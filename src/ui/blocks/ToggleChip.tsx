@@ -9,10 +9,11 @@ interface ToggleChipProps {
   label: string;
   on: boolean;
   icon?: IconName;
+  count?: number;
   onPress: () => void;
 }
 
-export function ToggleChip({ label, on, icon, onPress }: ToggleChipProps): ReactElement {
+export function ToggleChip({ label, on, icon, count, onPress }: ToggleChipProps): ReactElement {
   const tone = on ? 'page' : 'text';
   const shown = on ? 'check' : icon;
   return (
@@ -22,6 +23,11 @@ export function ToggleChip({ label, on, icon, onPress }: ToggleChipProps): React
         <Label size="small" tone={tone}>
           {label}
         </Label>
+        {Boolean(count) && (
+          <Label size="caption" bold tone={on ? 'page' : 'primary'}>
+            {count}
+          </Label>
+        )}
       </View>
     </Tap>
   );

@@ -15,7 +15,7 @@ export function Band({ children }: { children: string }): ReactElement {
 }
 
 interface ListRowProps extends TapProps {
-  title: string;
+  title: ReactNode;
   detail?: ReactNode;
   detailLines?: number;
   /** Beside the row. */

@@ -16,6 +16,16 @@ import { Confirm } from '../../sheets/Confirm';
 import { color, FONT } from '../../theme/tokens';
 
 const plain = (runs: MarkedText): string => runs.map(run => run.text).join('');
+const marked = (runs: MarkedText): ReactElement[] =>
+  runs.map((run, index) => (
+    <Text
+      key={index}
+      testID={run.marked ? 'match' : undefined}
+      style={run.marked && markStyles.echo}
+    >
+      {run.text}
+    </Text>
+  ));
 
 function useTarget(hit: Hit): { title: string; open: () => void } {
   const [language, openPassage, routes] = [useLanguage(), useOpenPassage(), useRoutes()];
@@ -44,17 +54,12 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
   const { t } = useTranslation();
   const { title, open } = useTarget(hit);
   const [selecting, setSelecting] = useState(false);
-  const snippet = hit.snippet.map((run, index) => (
-    <Text key={index} style={run.marked && markStyles.echo}>
-      {run.text}
-    </Text>
-  ));
   return (
     <>
       <ListRow
         testID="hit"
-        title={title}
-        detail={snippet}
+        title={'title' in hit ? marked(hit.title) : title}
+        detail={marked(hit.snippet)}
         onPress={open}
         onLongPress={() => setSelecting(true)}
       />

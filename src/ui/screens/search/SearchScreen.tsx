@@ -76,6 +76,7 @@ export function SearchScreen(): ReactElement {
           <ToggleChip
             key={kind}
             label={t(`library.kind_${kind}`)}
+            count={groups.find(group => group.kind === kind)?.count}
             on={kinds.includes(kind)}
             onPress={() => setKinds(xor(kinds, [kind]))}
           />
