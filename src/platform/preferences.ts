@@ -11,6 +11,12 @@ export const preferences = {
       return null;
     }
   },
-  write: (key: string, value: unknown): void => storage.set(key, JSON.stringify(value)),
+  write(key: string, value: unknown): void {
+    try {
+      storage.set(key, JSON.stringify(value));
+    } catch {
+      // Full storage must not take a screen down: its text is still there, and Save says why.
+    }
+  },
   remove: (key: string): void => void storage.remove(key),
 };

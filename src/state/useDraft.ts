@@ -59,14 +59,10 @@ export function useKeepDraft<Value>(
   );
   const draft = isEqual(value, saved) ? undefined : JSON.stringify(value);
   useEffect(() => {
-    try {
-      if (!draft) return dropDraft(draftName);
-      preferences.write(EDITOR_KEY, route);
-      preferences.write(baseKeyOf(draftName), basedOn);
-      preferences.write(keyOf(draftName), JSON.parse(draft));
-    } catch {
-      // Full storage must not take the editor down: its text is still there, and Save says why.
-    }
+    if (!draft) return dropDraft(draftName);
+    preferences.write(EDITOR_KEY, route);
+    preferences.write(baseKeyOf(draftName), basedOn);
+    preferences.write(keyOf(draftName), JSON.parse(draft));
   }, [draftName, draft, basedOn, route]);
   return { unsaved: draft !== undefined, basedOn };
 }
