@@ -63,6 +63,12 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
     list.current?.scrollToOffset({ offset, animated: false });
   }
 
+  /** Android scrolls before it mounts new rows, so a far jump may need a second try. */
+  function holdAfterLayout(): void {
+    hold();
+    if (!place.arrived) requestAnimationFrame(() => place.arrived || hold());
+  }
+
   function anchorAt(scrolled: number): Anchor {
     if (scrolled <= 0) return { index: 0, fraction: 0 };
     const offset = scrolled + topInset;
@@ -127,7 +133,7 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={handleScroll}
-        onCommitLayoutEffect={hold}
+        onCommitLayoutEffect={holdAfterLayout}
       />
     </View>
   );

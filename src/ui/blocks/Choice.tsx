@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { color } from '../theme/tokens';
 import { Label } from './Label';
+import { markCurrent } from './markCurrent';
 import { Tap, type TapProps } from './Tap';
 
 interface ChoiceProps extends TapProps {
@@ -14,7 +15,7 @@ interface ChoiceProps extends TapProps {
 export function Choice({ text, filled, current, ...tap }: ChoiceProps): ReactElement {
   return (
     <Tap
-      aria-current={current}
+      {...markCurrent(current)}
       {...tap}
       style={[styles.cell, current && styles.current, filled && styles.filled]}
     >

@@ -9,6 +9,7 @@ import type { TextSpan } from '../../domain/text';
 import { color, FONT, highlightColor, layout, READING_LINE_HEIGHT, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
+import { markCurrent } from './markCurrent';
 
 export interface TextMark extends TextSpan {
   kind: keyof typeof markStyles;
@@ -42,7 +43,7 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
     <Pressable
       role="button"
       testID={`verse-${toVerseId(verse.key)}`}
-      aria-current={marked}
+      {...markCurrent(marked)}
       onPress={() => props.onPress(verse)}
       style={({ pressed }) => [styles.row, marked && styles.marked, pressed && styles.pressed]}
     >

@@ -18,7 +18,7 @@ import { useAppDispatch } from '../../state/store';
 import { takeOpenEditor } from '../../state/useDraft';
 import { TabBar } from '../bars/TabBar';
 import { notify } from '../blocks/toasts';
-import { BibleScreen } from '../screens/bible/BibleScreen';
+import { ReaderScreen } from '../screens/bible/ReaderScreen';
 import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
 import { BookOutlineScreen } from '../screens/bookOutline/BookOutlineScreen';
 import { MaterialScreen } from '../screens/materials/MaterialScreen';
@@ -45,7 +45,7 @@ const lostPlace = hasLostPlace(preferences.read('reader'));
 
 const Tabs = (): ReactElement => (
   <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={props => <TabBar {...props} />}>
-    <Tab.Screen name="Bible" component={BibleScreen} />
+    <Tab.Screen name="Bible" component={ReaderScreen} />
     <Tab.Screen name="Notes" component={NotesScreen} />
     <Tab.Screen name="Materials" component={MaterialsScreen} />
     <Tab.Screen name="Search" component={SearchScreen} />

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import type { FolderLabel } from '../../../domain/labels';
 import { Icon, type IconName } from '../../blocks/Icon';
 import { Label } from '../../blocks/Label';
+import { markCurrent } from '../../blocks/markCurrent';
 import { Tap } from '../../blocks/Tap';
 import { color, layout, space } from '../../theme/tokens';
 
@@ -26,7 +27,7 @@ export function FolderTree({ folders, chosen, onChoose }: FolderTreeProps): Reac
     return (
       <Tap
         key={id ?? ''}
-        aria-current={current}
+        {...markCurrent(current)}
         style={[layout.row, indent, current && { backgroundColor: color.tint }]}
         onPress={() => onChoose(id)}
       >

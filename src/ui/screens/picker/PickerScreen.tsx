@@ -20,6 +20,7 @@ import { Screen } from '../../bars/Screen';
 import { ChapterGrid } from '../../blocks/ChapterGrid';
 import { Label } from '../../blocks/Label';
 import { Band, ListRow } from '../../blocks/lists';
+import { markCurrent } from '../../blocks/markCurrent';
 import { PointRow } from '../../blocks/outline/PointRow';
 import { ReferenceField } from '../../blocks/ReferenceField';
 import { Tap } from '../../blocks/Tap';
@@ -42,7 +43,7 @@ function BookList(props: { typed: string; current: number; onBook: (book: number
             key={number}
             title={name[language]}
             icon={number === props.current ? 'check' : undefined}
-            aria-current={number === props.current}
+            {...markCurrent(number === props.current)}
             note={outlined?.has(number) ? t('outlines.outlined') : undefined}
             onPress={() => props.onBook(number)}
           />
@@ -92,7 +93,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
   const open = (passage: Passage): undefined => void openPassage(passage, side);
   const segment = (name: typeof step, label: string): ReactElement => (
     <Tap
-      aria-current={step === name}
+      {...markCurrent(step === name)}
       style={{
         flex: 1,
         alignItems: 'center',

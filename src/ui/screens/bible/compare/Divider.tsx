@@ -38,7 +38,8 @@ export function Divider({ stacked, extent }: { stacked: boolean; extent: number 
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // A slider on the web too; iOS ignores role="slider".
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t('compare.divider')}
         aria-valuemin={25}

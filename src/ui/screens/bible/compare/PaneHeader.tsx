@@ -7,6 +7,7 @@ import { paneOf, reader } from '../../../../state/reader/readerSlice';
 import { useAppDispatch, useAppSelector } from '../../../../state/store';
 import { IconButton } from '../../../blocks/Icon';
 import { Label } from '../../../blocks/Label';
+import { markCurrent } from '../../../blocks/markCurrent';
 import { useLanguage } from '../../../messages/i18n';
 import { color, layout } from '../../../theme/tokens';
 import { PaneMenuButton } from '../pane/PaneMenuButton';
@@ -38,7 +39,7 @@ export function PaneHeader({ side }: { side: Side }): ReactElement {
   return (
     <View
       testID={`header-${side}`}
-      aria-current={active}
+      {...markCurrent(active)}
       style={[styles.header, active && styles.active]}
     >
       <PickerButton

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../../domain/records';
 import { Icon } from '../../../blocks/Icon';
+import { markCurrent } from '../../../blocks/markCurrent';
 import { Tap } from '../../../blocks/Tap';
 import { color, highlightColor, layout, space } from '../../../theme/tokens';
 
@@ -19,7 +20,7 @@ export function Swatches({ chosen, onChoose }: SwatchesProps): ReactElement {
         <Tap
           key={name}
           aria-label={t(`reader.${name ?? 'noHighlight'}`)}
-          aria-current={name === chosen}
+          {...markCurrent(name === chosen)}
           style={[styles.swatch, name && { backgroundColor: highlightColor[name] }]}
           onPress={() => onChoose(name)}
         >

@@ -35,7 +35,7 @@ function useArrowKeys(enabled: boolean): void {
   }, [enabled, store]);
 }
 
-export function BibleScreen(): ReactElement {
+export function ReaderScreen(): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const settings = useAppSelector(state => state.settings);
