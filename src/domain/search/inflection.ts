@@ -24,6 +24,11 @@ const VERB_TAIL =
 export const followsNoun = (noun: string, tail: string): boolean =>
   noun.length > 1 || NOUN_TAIL.test(tail);
 
+const NOUN_ENDING = new RegExp(`^(?:${LIGHT_VERB}|${PARTICLES})$`);
+
+/** Whether this only inflects a noun, and makes no new word of it: 위로가, but not 위로자. */
+export const inflectsNoun = (tail: string): boolean => NOUN_ENDING.test(tail);
+
 export const followsVerb = (tail: string): boolean => VERB_TAIL.test(tail);
 
 const JOINT = new RegExp(`^(?:${PARTICLES}|[하되]?고|[해돼아어]?서)$`);
@@ -33,6 +38,11 @@ export const joinsWords = (letters: string): boolean => JOINT.test(letters);
 
 /** A best guess at the noun in a word that the thesaurus lacks: 다윗의, 번역하는. */
 export const guessStem = (word: string): string => ANY_TAIL.exec(word)?.[1] ?? word;
+
+const LINKING_TAIL = /(?<=..)(?:[의을를이가]|으로)$|(?<=.적)인$/;
+
+/** A word as it stands in a compound: 기도의 and 영적인 give 기도 and 영적. */
+export const asInCompound = (word: string): string => word.replace(LINKING_TAIL, '');
 
 /** The vowel that a stem's own merges into before -어. */
 const MERGED_VOWELS: Record<string, string> = { ㅣ: 'ㅕ', ㅜ: 'ㅜㅓ', ㅗ: 'ㅗㅏ', ㅗㅣ: 'ㅗㅐ' };

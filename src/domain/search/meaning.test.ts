@@ -19,7 +19,15 @@ const thesaurus = createThesaurus(
     싸움: '다툼',
     금전: '돈이',
     '하나님의 뜻': '경륜',
-  }).map(([term, related]) => ({ term, related, weight: 0.9 })),
+    하나님: '여호와',
+    위로: '안위',
+    위안: '위로가',
+    억울하다: '원통',
+    괴로움: '고초',
+    '영적 전쟁': '전신갑주',
+    기도응답: '들으시',
+    성욕: '음란 정욕',
+  }).flatMap(([term, words]) => words.split(' ').map(related => ({ term, related, weight: 0.9 }))),
 );
 const spellings = query =>
   expandQuery(queryWords(query), thesaurus).flatMap(({ term }) => term.spellings);
@@ -52,6 +60,13 @@ test.each([
   ['떨려요', '떨리'],
   ['잃었을 때', '잃은'],
   ['낫기를', '낫게'],
+  ['위로가 되는 말씀', '안위'],
+  ['억울', '원통'],
+  ['괴로운 날', '고초'],
+  ['하나님 뜻', '경륜'],
+  ['영적인 전쟁', '전신갑주'],
+  ['기도의 응답', '들으시'],
+  ['음란', '정욕'],
 ])('%s leads to %s', (query, related) => {
   expect(spellings(query)).toContain(related);
 });
@@ -67,8 +82,19 @@ test('words that only frame the request are searched when there is nothing else'
   expect(spellings('너무')).toContain('너무');
 });
 
-test('neither ㅠㅠ nor 게 is a topic', () => {
+test.each([
+  ['하나님의 위로', '여호와', '하나님'],
+  ['위로하기 힘들어요', '환난', '힘들 때 위로'],
+])('%s does not stray to %s, as %s does', (narrowed, related, topical) => {
+  expect(spellings(narrowed)).toContain('안위');
+  expect(spellings(narrowed)).not.toContain(related);
+  expect(spellings(topical)).toContain(related);
+});
+
+test('ㅠㅠ, 게, question words and helping verbs are no topics', () => {
   const ideas = query =>
     expandQuery(queryWords(query), thesaurus).filter(({ term }) => term.fit !== 'phrase');
   expect(ideas('ㅠㅠ 슬픈 게')).toEqual(ideas('슬픈'));
+  expect(ideas('위로란 무엇인가')).toEqual(ideas('위로란'));
+  expect(ideas('걱정을 했어요')).toEqual(ideas('걱정을'));
 });

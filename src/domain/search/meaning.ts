@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
-import { isFraming } from './framing';
+import { isFraming, onlyNarrows } from './framing';
 import {
+  asInCompound,
   ENDING_STARTS,
   guessStem,
   guessVerbStem,
@@ -30,7 +31,6 @@ const UNKNOWN_WEIGHT = 0.7;
 
 /** What a word counts for that only narrows another: 이웃 in 이웃 사랑, 마음이 in 마음이 아파요. */
 const PART_WEIGHT = 0.3;
-const SEAT_OF_FEELING = /^(?:마음|맘|가슴)[이은도]$/;
 
 type Choice = Omit<WeightedTerm, 'idea'>;
 
@@ -104,15 +104,23 @@ function topicAfter(tail: string, isVerb: boolean, thesaurus: Thesaurus): string
   return [];
 }
 
+/** The headword that spans all these words, as they are typed or without their particles. */
+function headwordOf(run: readonly string[], thesaurus: Thesaurus) {
+  const [front, last] = [run.slice(0, -1), run[run.length - 1] ?? ''];
+  for (const head of [front.join(''), front.map(asInCompound).join('')]) {
+    const found = thesaurus.lookUp(head + last);
+    if (found && found.form.length > head.length) return { ...found, letters: head + last };
+  }
+  return undefined;
+}
+
 /** The longest run of words at the front that is a form of one headword. */
 function leadingIdea(words: readonly string[], thesaurus: Thesaurus) {
   for (let count = Math.min(words.length, LONGEST_HEADWORD); count > 0; count--) {
     const run = words.slice(0, count);
-    const letters = run.join('');
-    const found = thesaurus.lookUp(letters);
-    const reachesLastWord = found && found.form.length > run.slice(0, -1).join('').length;
-    if (!reachesLastWord) continue;
-    const { form, entries } = found;
+    const found = headwordOf(run, thesaurus);
+    if (!found) continue;
+    const { form, entries, letters } = found;
     const isVerb = entries.every(entry => entry.isVerb);
     const start = atWordStart(form, isVerb ? ENDING_STARTS : PARTICLE_STARTS);
     return {
@@ -127,15 +135,18 @@ function leadingIdea(words: readonly string[], thesaurus: Thesaurus) {
 function findIdeas(words: readonly string[], thesaurus: Thesaurus): Choice[][] {
   const frames = (word: string): boolean => isFraming(word, word === words[0]);
   const hasTopic = !words.every(frames);
+  const mainAt = words.findIndex(word => !frames(word) && !onlyNarrows(word, false));
+  const narrows = (word: string): boolean =>
+    mainAt >= 0 && onlyNarrows(word, words.indexOf(word) > mainAt);
   const ideas: Choice[][] = [];
   for (let left = [...words]; left.length > 0 && ideas.length < MOST_IDEAS;) {
-    const [word = '', ...others] = left;
+    const [word = ''] = left;
     const known = leadingIdea(left, thesaurus);
     const later = known ? undefined : fromHeadword(word, thesaurus);
     const run = known?.run ?? [word];
     if (known && run.length > 1) ideas.push(known.choices, ...run.map(partChoices));
     else if (later) ideas.push([{ term: termOf(word, 'word'), weight: 1 }]);
-    else if (others.length > 0 && SEAT_OF_FEELING.test(word)) ideas.push(partChoices(word));
+    else if (narrows(word)) ideas.push(partChoices(word));
     else if (!hasTopic || !frames(word))
       ideas.push(known?.choices ?? guessedChoices(left, thesaurus));
     left = [...(known?.rest ?? (later ? [later] : [])), ...left.slice(run.length)];
