@@ -29,6 +29,8 @@ const search = once(() => createSearch(openNodeDatabase(BIBLE_DATABASE_PATH, { r
     ['외로워요', 'HEB.13.5'],
     ['너무 지쳤어요', 'ISA.40.31'],
     ['죽음이 두려워요', 'PSA.23.4'],
+    ['장례', 'JHN.11.25'],
+    ['개업', 'JOB.8.7'],
   ])('the first page for %s has %s', async (query, id) => {
     expect((await verses(query, true)).hits.map(hit => hit.id)).toContain(id);
   });
