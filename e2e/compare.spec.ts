@@ -141,6 +141,44 @@ test('Compare opens on the best parallel, and the picker leads with the rest', a
   );
 });
 
+test('the verses that a pane was opened for are marked, shown and copied', async ({
+  app,
+  page,
+}) => {
+  const copyBoth = async () => {
+    await app.tap('비교 메뉴');
+    await app.tap('두 본문 복사');
+    return app.clipboard();
+  };
+  await app.read('MAT.6?with=GEN.1');
+  await app.title('b').click();
+  await app.tap(/^누가복음 12:22–31/);
+  await app.expectTop('a', 'MAT.6.25');
+  expect(await copyBoth()).toMatch(/\(마태복음 6:25–34, .*\(누가복음 12:22–31, /s);
+  await app.verse('MAT.6.25').click();
+  await app.tap('관주');
+  await page.getByTestId('cross-references').getByRole('button').first().click();
+  await app.tap('다음 관주');
+  expect(await copyBoth()).toContain('(마태복음 6:25, ');
+  await app.tap('이 창 닫기', app.pane('b'));
+  await expect(app.verse('MAT.6.25')).toHaveAttribute('aria-current', 'false');
+});
+
+test('a phone on its side keeps both citations whole, and the switches in place', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.read('MAT.6.9?with=LUK.12.22-LUK.12.31');
+  const isCut = text => text.scrollWidth > text.clientWidth;
+  expect(await app.text('눅 12:22–31').evaluate(isCut)).toBe(false);
+  const top = async () => (await page.getByRole('switch', { name: '절별' }).boundingBox()).y;
+  const before = await top();
+  await app.toggle('절별');
+  await page.getByTestId('paired-row').first().waitFor();
+  expect(await top()).toBe(before);
+});
+
 test('linked scrolling follows content, from whichever pane is touched', async ({ app, page }) => {
   await page.setViewportSize(DESKTOP);
   await app.read('PSA.18?with=2SA.22');

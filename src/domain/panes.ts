@@ -1,6 +1,6 @@
-import { chapterPassage, type Passage } from './bible/passage';
+import { chapterPassage, rangesOverlap, versePassage, type Passage } from './bible/passage';
 import type { TranslationId } from './bible/verse';
-import { adjacentChapter, type VerseKey } from './bible/verseKey';
+import { adjacentChapter, sameChapter, type VerseKey } from './bible/verseKey';
 
 export type Side = 'a' | 'b';
 export const otherSide = (side: Side): Side => (side === 'a' ? 'b' : 'a');
@@ -17,6 +17,8 @@ export interface Pane extends Place {
   forward: Place[];
   /** Counts the times that the pane was sent somewhere, as against scrolled. */
   jumps: number;
+  /** The verses that the other pane was opened for. They are compared in place of `passage`. */
+  source?: Passage;
 }
 
 const HISTORY_LENGTH = 50;
@@ -48,6 +50,14 @@ export function travel(pane: Pane, way: 'back' | 'forward'): Pane {
     [opposite]: [...pane[opposite], placeOf(pane)],
     jumps: pane.jumps + 1,
   };
+}
+
+/** As much of a passage as a pane shows, if that is one chapter. */
+export function partShown(pane: Pane, passage: Passage): Passage | undefined {
+  const { start, end } = pane.passage;
+  const chapter = chapterPassage(start);
+  if (!sameChapter(start, end) || !rangesOverlap(chapter, passage)) return undefined;
+  return versePassage(Math.max(chapter.start, passage.start), Math.min(chapter.end, passage.end));
 }
 
 /** The chapter after or before a passage; nothing at either end of the Bible. */

@@ -39,11 +39,15 @@ export function formatPassage(passage: Passage, language: Language, nameOf = boo
   return span(cite({ ...passage, end: passage.start }), cite({ ...passage, start: passage.end }));
 }
 
+/** `롬 8:28–30`. */
+export const formatShort = (passage: Passage, language: Language): string =>
+  formatPassage(passage, language, shortBookName);
+
 const NARROW_TITLE_LENGTH = { ko: 11, en: 12 };
 
 /** For a phone's header, where cutting a long citation would lose its numbers. */
 export function formatNarrow(passage: Passage, language: Language): string {
   const full = formatPassage(passage, language);
   const fits = full.length <= NARROW_TITLE_LENGTH[language];
-  return fits ? full : formatPassage(passage, language, shortBookName);
+  return fits ? full : formatShort(passage, language);
 }

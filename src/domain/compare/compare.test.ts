@@ -5,6 +5,7 @@ import { builtBible } from '../../../tools/builtBible';
 import { loadComparison } from '../../storage/queries/comparison';
 import { parsePassageId, versesOf } from '../bible/passage';
 import { toVerseId } from '../bible/verseKey';
+import { markDifferences } from './comparison';
 import { differencesFrom } from './differences';
 import { pairRows } from './rows';
 import { markedRuns } from './runs';
@@ -83,6 +84,19 @@ test('the rows hold every verse exactly once, whatever matches', () => {
   test('the title of Psalm 18 pairs with the verse that it repeats', async () => {
     const [{ a, b }] = (await compare('PSA.18', '2SA.22')).rows;
     expect([...a, ...b].map(({ key }) => toVerseId(key))).toEqual(['PSA.18.1', '2SA.22.1']);
+  });
+
+  test('words that only fall on the other side of a verse break are not marked', async () => {
+    const comparison = await compare('MAT.4.1-MAT.4.11', 'LUK.4.1-LUK.4.13');
+    const marks = markDifferences(comparison, 'a');
+    const marked = number => {
+      const { key, text } = comparison.rows.flatMap(row => row.a)[number - 1];
+      return marks.get(key).flatMap(m => (m.kind === 'only' ? text.slice(m.start, m.end) : []));
+    };
+    expect(marked(1)).not.toContain('마귀에게');
+    expect(marked(6)).not.toContain('뛰어내리라');
+    expect(marked(5)).toContain('거룩한');
+    expect(marked(4)).toContain('입으로');
   });
 
   test('a side past the limit is refused', async () => {

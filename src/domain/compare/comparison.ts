@@ -1,6 +1,7 @@
+import compact from 'lodash/compact';
 import { rangesOverlap } from '../bible/passage';
-import { rangeOf } from '../bible/verse';
-import type { VerseKey } from '../bible/verseKey';
+import { rangeOf, type Verse } from '../bible/verse';
+import { adjacentVerse, type VerseKey } from '../bible/verseKey';
 import { otherSide, type Side } from '../panes';
 import type { Match } from './align';
 import { differencesFrom, type Difference } from './differences';
@@ -34,11 +35,35 @@ export function matchByKey({ a, b }: PairedRow): Match[] {
     );
 }
 
-/** Verses without a partner get no marks: everything in them would differ. */
+/** Each paired verse of a side, cut down to the words that its own partners lack. */
+function unmatchedWords(paired: readonly PairedRow[], side: Side): Map<VerseKey, Verse> {
+  const verses = paired.flatMap(row => {
+    const differences = new Map(differencesFrom(row[side], row[otherSide(side)]));
+    return row[side].map(verse => {
+      const words = differences.get(verse.key)?.map(word => verse.text.slice(word.start, word.end));
+      return { ...verse, title: '', text: words?.join(' ') ?? '' };
+    });
+  });
+  return new Map(verses.map(verse => [verse.key, verse]));
+}
+
+/**
+ * Verses without a partner get no marks: everything in them would differ. Two passages break their
+ * verses in different places, so words left over just before or after the partner count as there.
+ */
 export function markDifferences(comparison: Comparison, side: Side): Map<VerseKey, Difference[]> {
-  const paired = comparison.rows.filter(row => row.a.length > 0 && row.b.length > 0);
   if (comparison.relation !== 'parallel') return new Map();
-  return new Map(paired.flatMap(row => differencesFrom(row[side], row[otherSide(side)])));
+  const paired = comparison.rows.filter(row => row.a.length > 0 && row.b.length > 0);
+  const leftOver = unmatchedWords(paired, otherSide(side));
+  const beside = (verse: Verse | undefined, step: 1 | -1): Verse | undefined =>
+    verse && leftOver.get(adjacentVerse(verse.key, step) ?? 0);
+  return new Map(
+    paired.flatMap(row => {
+      const partners = row[otherSide(side)];
+      const near = [beside(partners[0], -1), ...partners, beside(partners[partners.length - 1], 1)];
+      return differencesFrom(row[side], compact(near));
+    }),
+  );
 }
 
 /** Where the other pane belongs when this one is at a point; nowhere for a partnerless verse. */

@@ -15,11 +15,17 @@ const passage = fc
   .map(parsePassageId);
 const action = fc.oneof(
   fc.record({ side, passage }).map(reader.open),
+  fc.record({ side, passage, source: passage }).map(reader.open),
   fc.tuple(passage, passage).map(reader.openPair),
   fc.record({ side, step: fc.constantFrom(1, -1) }).map(reader.turn),
   fc.record({ side, way: fc.constantFrom('back', 'forward') }).map(reader.travel),
   fc
-    .record({ side, stops: fc.array(passage), index: fc.integer({ min: -1, max: 3 }) })
+    .record({
+      side,
+      source: passage,
+      stops: fc.array(passage),
+      index: fc.integer({ min: -1, max: 3 }),
+    })
     .map(reader.tour),
   fc.record({ side }).map(reader.close),
   fc.record({ side }).map(reader.activate),
@@ -30,9 +36,11 @@ const action = fc.oneof(
 test('any series of pane actions leaves valid references, which a restart brings back', () => {
   const property = fc.property(fc.array(action, { maxLength: 40, size: 'max' }), actions => {
     const state = actions.reduce((now, next) => readerSlice.reducer(now, next), initialReader);
-    for (const { passage, top } of [state.a, state.b].filter(Boolean)) {
+    for (const { passage, top, source = passage } of [state.a, state.b].filter(Boolean)) {
       expect(parsePassageId(toPassageId(passage))).toEqual(passage);
-      expect(containsVerse(chapterPassage(passage.start, passage.end), top)).toBe(true);
+      for (const key of [top, source.start, source.end]) {
+        expect(containsVerse(chapterPassage(passage.start, passage.end), key)).toBe(true);
+      }
     }
     expect(state[state.active]).not.toBeNull();
     expect(Math.abs(state.split - 0.5)).toBeLessThanOrEqual(0.25);

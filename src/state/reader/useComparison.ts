@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { chapterPassage, type Passage } from '../../domain/bible/passage';
+import { chapterPassage, containsVerse, type Passage } from '../../domain/bible/passage';
 import type { TranslationId } from '../../domain/bible/verse';
 import type { VerseKey } from '../../domain/bible/verseKey';
 import type { Comparison } from '../../domain/compare/comparison';
@@ -8,11 +8,11 @@ import { chapterBeside, type Place, type Side } from '../../domain/panes';
 import { loadComparison, type ComparedSide } from '../../storage/queries/comparison';
 import { useQuery, useServices, type Services } from '../services';
 import { useAppSelector, useAppStore } from '../store';
-import { paneOf, reader } from './readerSlice';
+import { comparedIn, paneOf, reader } from './readerSlice';
 import { useAvailable } from './useReading';
 
 function useComparedSide(side: Side): ComparedSide {
-  const passage = useAppSelector(state => paneOf(state.reader, side).passage);
+  const passage = useAppSelector(state => comparedIn(state.reader, side));
   const asked = useAppSelector(state => paneOf(state.reader, side).translation);
   return { passage, translation: useAvailable(asked) };
 }
@@ -58,6 +58,11 @@ export function useStartComparing(): () => Promise<void> {
     const [best] = await suggestionsFor(services, a);
     const passage = best?.passage ?? chapterBeside(a.passage, 1) ?? a.passage;
     const top: VerseKey | undefined = best && !best.parallel ? a.top : undefined;
-    store.dispatch(reader.open({ side: 'b', passage, translation: best?.translation, top }));
+    // The first pane is not moved, and a range that the user marked there stands.
+    const here = a.passage.wholeChapters ? best?.parallel?.here : undefined;
+    const source = here && containsVerse(here, a.top) ? here : undefined;
+    store.dispatch(
+      reader.open({ side: 'b', passage, translation: best?.translation, top, source }),
+    );
   };
 }

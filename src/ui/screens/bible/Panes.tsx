@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { partnerPoint, type ReadingPoint } from '../../../domain/compare/comparison';
 import type { PairedRow } from '../../../domain/compare/rows';
 import { otherSide, type Side } from '../../../domain/panes';
@@ -31,7 +31,7 @@ export function Panes({
   renderBar,
 }: PanesProps): ReactElement {
   const split = useAppSelector(state => state.reader.split);
-  const [size, setSize] = useState({ width: 1, height: 1 });
+  const [size, setSize] = useState<{ width: number; height: number }>(useWindowDimensions());
   const lists = { a: useRef<VerseListHandle>(null), b: useRef<VerseListHandle>(null) };
   const touched = useRef<Side>('a');
   const touch = (side: Side): void => void (touched.current = side);
@@ -49,7 +49,11 @@ export function Panes({
         onPointerMove={() => touch(side)}
         {...activating(side)}
       >
-        {comparing ? <PaneHeader side={side} /> : <ReaderHeader />}
+        {comparing ? (
+          <PaneHeader side={side} width={size.width * (stacked ? 1 : share)} />
+        ) : (
+          <ReaderHeader />
+        )}
         <VerseList ref={lists[side]} side={side} content={panes[side]} onScrolled={lead} />
         {!comparing && <TurnButton floating side={side} step={-1} />}
         {!comparing && <TurnButton floating side={side} step={1} />}

@@ -72,14 +72,15 @@ export function ReaderScreen(): ReactElement {
         {!hasKrv && <Band>{t('reader.kjvOnly')}</Band>}
         {paired ? (
           <>
+            {!stacked && renderBar()}
             <View style={!stacked && layout.row}>
               {(['a', 'b'] as const).map(side => (
                 <View key={side} style={!stacked && layout.fill} {...activating(side)}>
-                  <PaneHeader side={side} />
+                  <PaneHeader side={side} width={stacked ? width : width / 2} />
                 </View>
               ))}
             </View>
-            {renderBar()}
+            {stacked && renderBar()}
             {comparison && <PairedVerses comparison={comparison} panes={panes} stacked={stacked} />}
           </>
         ) : (

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { bookName, formatNumbers } from '../../../domain/bible/citation';
+import type { Book } from '../../../domain/bible/books';
+import { bookName, formatNumbers, formatPassage } from '../../../domain/bible/citation';
 import {
   bookPassage,
   chapterPassage,
@@ -12,7 +13,7 @@ import {
 import { bookOf, chapterStart } from '../../../domain/bible/verseKey';
 import { numberPoints, toPoints } from '../../../domain/outline/points';
 import { matchBooks } from '../../../domain/references/bookNames';
-import { typedBookName } from '../../../domain/references/parseReference';
+import { parseReference, typedBookName } from '../../../domain/references/parseReference';
 import { paneOf } from '../../../state/reader/readerSlice';
 import { useBookOutlines, useOutlinedBooks } from '../../../state/outlines/outlines';
 import { useAppSelector } from '../../../state/store';
@@ -33,24 +34,24 @@ function BookList(props: { typed: string; current: number; onBook: (book: number
   const { t } = useTranslation();
   const [language, outlined] = [useLanguage(), useOutlinedBooks()];
   const books = matchBooks(typedBookName(props.typed));
-  return (['old', 'new'] as const).map(testament => {
-    const group = books.filter(book => book.testament === testament);
-    return (
-      <View key={testament}>
-        {group.length > 0 && <Band>{t(`reader.${testament}`)}</Band>}
-        {group.map(({ number, name }) => (
-          <ListRow
-            key={number}
-            title={name[language]}
-            icon={number === props.current ? 'check' : undefined}
-            {...markCurrent(number === props.current)}
-            note={outlined?.has(number) ? t('outlines.outlined') : undefined}
-            onPress={() => props.onBook(number)}
-          />
-        ))}
-      </View>
-    );
-  });
+  const row = ({ number, name }: Book): ReactElement => (
+    <ListRow
+      key={number}
+      title={name[language]}
+      icon={number === props.current ? 'check' : undefined}
+      {...markCurrent(number === props.current)}
+      note={outlined?.has(number) ? t('outlines.outlined') : undefined}
+      onPress={() => props.onBook(number)}
+    />
+  );
+  // What was typed puts the likeliest book first.
+  if (props.typed) return books.map(row);
+  return (['old', 'new'] as const).map(testament => (
+    <View key={testament}>
+      <Band>{t(`reader.${testament}`)}</Band>
+      {books.filter(book => book.testament === testament).map(row)}
+    </View>
+  ));
 }
 
 function Chapters(props: { book: number; current: number; onPassage: (passage: Passage) => void }) {
@@ -91,6 +92,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
   const [book, setBook] = useState(bookOf(top));
   const [typed, setTyped] = useState('');
   const open = (passage: Passage): undefined => void openPassage(passage, side);
+  const { passage: named } = /\d/.test(typed) ? parseReference(typed) : {};
   const segment = (name: typeof step, label: string): ReactElement => (
     <Tap
       {...markCurrent(step === name)}
@@ -126,6 +128,13 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
       <ScrollView key={step} keyboardShouldPersistTaps="handled">
         {step === 'book' && comparing && !typed && (
           <Suggestions side={side} onDone={navigation.goBack} />
+        )}
+        {step === 'book' && named && (
+          <ListRow
+            icon="book-open-outline"
+            title={formatPassage(named, language)}
+            onPress={() => open(named)}
+          />
         )}
         {step === 'book' ? (
           <BookList

@@ -38,9 +38,8 @@ export function Suggestions({ side, onDone }: { side: Side; onDone: () => void }
           detail={parallel?.preview ?? t('compare.otherTranslation')}
           note={parallel && `↔ ${formatNumbers(parallel.here, language)}`}
           onPress={() => {
-            dispatch(
-              reader.open({ side, passage, translation, top: parallel ? undefined : other.top }),
-            );
+            const place = parallel ? { source: parallel.here } : { top: other.top };
+            dispatch(reader.open({ side, passage, translation, ...place }));
             onDone();
           }}
         />

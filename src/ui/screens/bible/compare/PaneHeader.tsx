@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatNarrow, formatPassage } from '../../../../domain/bible/citation';
+import { StyleSheet, View } from 'react-native';
+import { formatNarrow, formatPassage, formatShort } from '../../../../domain/bible/citation';
 import type { Side } from '../../../../domain/panes';
 import { paneOf, reader } from '../../../../state/reader/readerSlice';
 import { useAppDispatch, useAppSelector } from '../../../../state/store';
@@ -15,14 +15,16 @@ import { PickerButton } from '../pane/PickerButton';
 import { TranslationChip } from '../pane/TranslationChip';
 import { TurnButton } from '../pane/TurnButton';
 
-/** From this width on, each of two headers has room for all its buttons. */
-const ROOMY = 1000;
+/** From this width on, a header has room for all its buttons. */
+const ROOMY = 490;
+/** Under this one, the citation needs the room of Back, which is in the menu too. */
+const TIGHT = 350;
 
 /** One slim header a pane, while comparing. */
-export function PaneHeader({ side }: { side: Side }): ReactElement {
+export function PaneHeader({ side, width }: { side: Side; width: number }): ReactElement {
   const { t } = useTranslation();
   const [dispatch, language] = [useAppDispatch(), useLanguage()];
-  const roomy = useWindowDimensions().width >= ROOMY;
+  const [roomy, tight] = [width >= ROOMY, width < TIGHT];
   const passage = useAppSelector(state => paneOf(state.reader, side).passage);
   const active = useAppSelector(state => state.reader.active === side);
   const canGoBack = useAppSelector(state => Boolean(state.reader[side]?.back.length));
@@ -46,7 +48,7 @@ export function PaneHeader({ side }: { side: Side }): ReactElement {
         slim
         side={side}
         step="book"
-        text={(roomy ? formatPassage : formatNarrow)(passage, language)}
+        text={(roomy ? formatPassage : tight ? formatShort : formatNarrow)(passage, language)}
       />
       <View style={layout.fill} />
       {tourStep(-1)}
@@ -55,7 +57,7 @@ export function PaneHeader({ side }: { side: Side }): ReactElement {
       {!tour && roomy && <TurnButton side={side} step={-1} />}
       {!tour && roomy && <TurnButton side={side} step={1} />}
       {(!tour || roomy) && <TranslationChip side={side} />}
-      {!tour && canGoBack && (
+      {!tour && !tight && canGoBack && (
         <IconButton
           icon="arrow-u-left-top"
           label={t('reader.back')}

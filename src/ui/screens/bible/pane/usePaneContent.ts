@@ -3,7 +3,7 @@ import type { Passage } from '../../../../domain/bible/passage';
 import type { Verse } from '../../../../domain/bible/verse';
 import { chapterEnd, chapterStart } from '../../../../domain/bible/verseKey';
 import type { Side } from '../../../../domain/panes';
-import { paneOf } from '../../../../state/reader/readerSlice';
+import { comparedIn, paneOf } from '../../../../state/reader/readerSlice';
 import { useAvailable, useReading, type Reading } from '../../../../state/reader/useReading';
 import { useAppSelector } from '../../../../state/store';
 import { useVerseRenderer, type MarksByVerse } from './useVerseRenderer';
@@ -24,7 +24,7 @@ export function usePaneContent(
   swiping: RefObject<boolean>,
 ): PaneContent {
   const isOpen = useAppSelector(({ reader }) => reader[side] !== null);
-  const passage = useAppSelector(({ reader }) => paneOf(reader, side).passage);
+  const passage = useAppSelector(({ reader }) => comparedIn(reader, side));
   const translation = useAvailable(
     useAppSelector(({ reader }) => paneOf(reader, side).translation),
   );

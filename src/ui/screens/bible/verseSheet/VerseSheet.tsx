@@ -65,7 +65,7 @@ export function VerseSheet({ side, verse, reading, onClose }: VerseSheetProps): 
           verse={verse}
           translation={reading.translation}
           onOpen={closing((stops, index) =>
-            dispatch(reader.tour({ side: otherSide(side), stops, index })),
+            dispatch(reader.tour({ side: otherSide(side), source: passage, stops, index })),
           )}
         />
       )}
