@@ -148,3 +148,17 @@ test('the browser’s Back closes a screen, asking first if that would lose text
   await app.confirm('버리기');
   await expect(app.verse('GEN.1.1')).toBeVisible();
 });
+
+test('the browser’s Back closes a sheet, and returns from another tab', async ({ app, page }) => {
+  await app.verse('GEN.1.1').click();
+  await app.button('묵상 쓰기').waitFor();
+  await page.goBack();
+  await expect(app.button('묵상 쓰기')).toBeHidden();
+  await app.tab('노트');
+  await app.tap('새 폴더');
+  await page.goBack();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await expect(app.button('새 폴더')).toBeVisible();
+  await page.goBack();
+  await expect(app.button('비교')).toBeVisible();
+});

@@ -163,3 +163,36 @@ test('the phones’ editor page takes any text as data, and reaches no network',
   await page.evaluate(address => fetch(address, { mode: 'no-cors' }).catch(String), baseURL);
   expect(answered).toEqual([]);
 });
+
+test('Save links a reference that was only typed, or names the field that stops it', async ({
+  app,
+}) => {
+  await app.verse('GEN.1.1').click();
+  await app.tap('묵상 쓰기');
+  await expect(app.button('태초에 하나님이 천지를 창조하시니라')).toBeVisible();
+  await app.field('성경 구절').fill('창 1:40');
+  await app.tap('저장');
+  await expect(app.text('연결 구절: 창세기 1장은 31절까지 있습니다')).toBeInViewport();
+  await app.field('성경 구절').fill('창 1:3');
+  await app.field('제목').fill('빛');
+  // The translation's chip lies under Save.
+  await app.button('저장').dblclick({ position: { x: 10, y: 20 }, delay: 150 });
+  await expect(app.verse('GEN.1.3').getByLabel('노트 있음')).toBeVisible();
+  await expect(app.verse('GEN.1.3')).toContainText('빛이 있으라');
+  await app.tab('노트');
+  await expect(app.button(/^빛 창세기 1:1 ·/)).toBeVisible();
+});
+
+test('the cells of a pasted table stay apart', async ({ app }) => {
+  await app.verse('GEN.1.1').click();
+  await app.tap('묵상 쓰기');
+  await app.field('내용').evaluate(editor => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData(
+      'text/html',
+      '<table><tr><th>칭의</th><td width=9>성화</td><tr><td><p>영화</table>',
+    );
+    editor.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+  });
+  await expect(app.field('내용').locator('p')).toHaveText(['칭의', '성화', '영화']);
+});

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import fc from 'fast-check';
-import { foldName, resolveFolders, resolveTags, spellPath } from './labels';
+import { foldName, resolveFolders, resolveTags, spellPath, tagNames } from './labels';
 
 const IDS = [...'abcdefg'];
 const pointing = fc
@@ -28,4 +28,15 @@ test.each([
     }),
     { seed: 1961, numRuns: 500 },
   );
+});
+
+test('tags are typed between commas or as hashtags, and a stored name is never taken apart', () => {
+  expect(tagNames('#비유 #하나님 나라#씨, C#，은혜')).toEqual([
+    '비유',
+    '하나님 나라',
+    '씨',
+    'C#',
+    '은혜',
+  ]);
+  expect(tagNames('#1 설교, #은혜', [{ name: '#1 설교' }])).toEqual(['#1 설교', '은혜']);
 });

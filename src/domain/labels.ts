@@ -87,4 +87,11 @@ export const spellPath = (folder: FolderLabel): string => folder.path.join(PATH_
 const typedNames = (text: string, separator: string | RegExp): string[] =>
   text.split(separator).map(cleanText).filter(Boolean);
 export const folderNames = (path: string): string[] => typedNames(path, PATH_SEPARATOR);
-export const tagNames = (tags: string): string[] => typedNames(tags, /[,，、]/);
+
+export const TAG_SEPARATOR = /[,，、]/;
+
+/** Names between commas, or written as #은혜 #믿음 unless a tag has that very name. */
+export const tagNames = (typed: string, known: readonly Label[] = []): string[] =>
+  typedNames(typed, TAG_SEPARATOR).flatMap(name =>
+    name.startsWith('#') && !named(known, name) ? typedNames(name, '#') : name,
+  );

@@ -1,3 +1,5 @@
+import pull from 'lodash/pull';
+
 /** Tells of plain key presses that no field or slider uses. Returns the function that stops it. */
 export function onKey(handle: (key: string) => void): () => void {
   const listener = (event: KeyboardEvent): void => {
@@ -9,19 +11,29 @@ export function onKey(handle: (key: string) => void): () => void {
   return () => removeEventListener('keydown', listener, true);
 }
 
-export const onDismiss = (dismiss: () => void): (() => void) =>
-  onKey(key => key === 'Escape' && dismiss());
+/** The last one is that of whatever lies on top. */
+const backHandlers: (() => void)[] = [];
 
-/** Makes the browser's Back close a screen, by keeping one spare entry in its history. */
+/** Makes the browser's Back close a screen or a sheet, by keeping one spare entry in its history. */
 export function onBrowserBack(goBack: () => void): () => void {
   const keepSpare = (): void => void (history.state === 'spare' || history.pushState('spare', ''));
-  function handle(): void {
+  function handle(event: Event): void {
     // A link to a passage moves through the history too.
-    if (location.hash) return;
+    if (location.hash || backHandlers.at(-1) !== goBack) return;
+    event.stopImmediatePropagation();
     keepSpare();
     goBack();
   }
   keepSpare();
+  backHandlers.push(goBack);
   addEventListener('popstate', handle);
-  return () => removeEventListener('popstate', handle);
+  return () => {
+    pull(backHandlers, goBack);
+    removeEventListener('popstate', handle);
+  };
+}
+
+export function onDismiss(dismiss: () => void): () => void {
+  const stops = [onKey(key => key === 'Escape' && dismiss()), onBrowserBack(dismiss)];
+  return () => stops.forEach(stop => stop());
 }

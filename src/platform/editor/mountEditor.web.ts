@@ -43,7 +43,11 @@ export function mountEditor(
     // What is typed stays as typed: "1. " and "*" are text until a button says otherwise.
     enableInputRules: false,
     enablePasteRules: false,
-    editorProps: { attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label } },
+    editorProps: {
+      attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label },
+      // Each cell of a pasted table becomes a line, or its words would run together.
+      transformPastedHTML: pasted => pasted.replace(/<t[dh](?:\s[^>]*)?>/gi, '$&<div>'),
+    },
     onUpdate: () => onChange(editor.getHTML()),
   });
   for (const format of FORMATS) {

@@ -1,5 +1,6 @@
 import { bookPassage, chapterPassage, type VerseRange } from '../../domain/bible/passage';
 import type { TranslationId } from '../../domain/bible/verse';
+import { chapterEnd } from '../../domain/bible/verseKey';
 import {
   linkedNotes,
   loadReading,
@@ -22,6 +23,18 @@ export function useLinkedNotes(book: number): readonly LinkedNote[] {
     linkedNotes(library, bookPassage(book)),
   );
   return notes.data ?? [];
+}
+
+/** A passage's words, as far as the end of its first chapter. */
+export function useQuotation({ start, end }: VerseRange): string | undefined {
+  const translation = useAvailable('krv');
+  return useQuery(['quotation', start, end], [], async ({ bible }) => {
+    const verses = await bible.verses(translation, {
+      start,
+      end: Math.min(end, chapterEnd(start)),
+    });
+    return verses.map(verse => verse.text).join(' ') + (end > chapterEnd(start) ? ' …' : '');
+  }).data;
 }
 
 /** The whole chapters that hold a range. While they load, the last ones stay. */

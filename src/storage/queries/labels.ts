@@ -38,9 +38,10 @@ export async function findOrCreateTags(
   library: Library,
   typed: string,
 ): Promise<{ tagIds: string[]; changes: Change[] }> {
-  const known = new Map((await readTags(library)).map(({ name, id }) => [foldName(name), id]));
+  const tags = await readTags(library);
+  const known = new Map(tags.map(({ name, id }) => [foldName(name), id]));
   const changes: Change[] = [];
-  const ids = tagNames(typed).map(name => {
+  const ids = tagNames(typed, tags).map(name => {
     const id = known.get(foldName(name)) ?? newId();
     if (!known.has(foldName(name))) {
       known.set(foldName(name), id);

@@ -1,17 +1,23 @@
+import type { VerseKey } from '../../domain/bible/verseKey';
 import type { Label } from '../../domain/labels';
 import { LISTED } from '../database';
 import type { Library } from '../library';
 
 /** A reflection, a summary or a material, as lists show it. */
-export type ListedItem = { id: string; preview: string; updatedAt: number } & (
-  | { kind: 'reflection' | 'material'; title: string }
-  | { kind: 'summary'; book: number; chapter: number }
-);
+export type ListedItem = { id: string; preview: string; updatedAt: number } &
+  /** `start` and `end` are those of its first linked passage. */
+  (
+    | { kind: 'reflection'; title: string; start: VerseKey | null; end: VerseKey }
+    | { kind: 'material'; title: string }
+    | { kind: 'summary'; book: number; chapter: number }
+  );
 
 export type ItemFilter = { folder?: Label } | { tag: Label };
 
+const firstLinked = (end: 'start' | 'end'): string =>
+  `(SELECT min(${end}Key) FROM verse_link WHERE recordId = id) AS "${end}"`;
 const COLUMNS = {
-  reflection: 'title, substr(bodyText, 1, 80) AS preview',
+  reflection: `title, substr(bodyText, 1, 80) AS preview, ${firstLinked('start')}, ${firstLinked('end')}`,
   summary: 'book, chapter, substr(bodyText, 1, 80) AS preview',
   material: 'title, fileName AS preview',
 };

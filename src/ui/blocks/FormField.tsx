@@ -12,6 +12,9 @@ export function lengthProblem(text: string, limit: number): string | undefined {
   return length > limit ? i18next.t('common.tooLong', { limit, length }) : undefined;
 }
 
+export const emptyProblem = (text: string): string | false =>
+  !text.trim() && i18next.t('library.required');
+
 interface FormFieldProps {
   label: string;
   text: string;

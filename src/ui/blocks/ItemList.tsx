@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPassage } from '../../domain/bible/citation';
+import { versePassage } from '../../domain/bible/passage';
 import { scopePassage } from '../../domain/outline/scope';
 import { useItems, type ItemFilter, type ListedItem } from '../../state/notes';
 import { useLanguage } from '../messages/i18n';
@@ -30,6 +31,11 @@ export function ItemList({ filter, empty, actions }: ItemListProps): ReactElemen
       item.kind === 'summary'
         ? t('library.summaryOf', { name: formatPassage(scopePassage(item), language) })
         : item.title;
+    const citation =
+      item.kind === 'reflection' &&
+      item.start &&
+      formatPassage(versePassage(item.start, item.end), language);
+    const date = dayjs(item.updatedAt).format('YYYY.MM.DD');
     return (
       <RowWithActions actions={actions?.(item, title)}>
         <ListRow
@@ -37,7 +43,7 @@ export function ItemList({ filter, empty, actions }: ItemListProps): ReactElemen
           icon={'tag' in filter ? KIND_ICONS[item.kind] : undefined}
           title={title}
           detail={item.preview.replace(/\s+/g, ' ')}
-          footnote={dayjs(item.updatedAt).format('YYYY.MM.DD')}
+          footnote={citation && citation !== title ? `${citation} · ${date}` : date}
           onPress={() => open(item)}
         />
       </RowWithActions>

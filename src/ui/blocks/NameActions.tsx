@@ -8,7 +8,7 @@ interface NameActionsProps extends NameRules {
   name: string;
   rename: (name: string) => Promise<void>;
   remove: () => Promise<void>;
-  removeQuestion?: string;
+  removeQuestion: string;
 }
 
 /** Rename and Delete, for a bookmark, a folder or a tag. */

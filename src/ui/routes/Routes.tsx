@@ -74,14 +74,14 @@ function reopenEditor(): void {
 
 export function Routes(): ReactElement {
   const { t } = useTranslation();
-  const [stacked, setStacked] = useState(false);
+  const [canGoBack, setCanGoBack] = useState(false);
   useLinks();
-  useEffect(() => (stacked ? onBrowserBack(container.goBack) : undefined), [stacked]);
+  useEffect(() => (canGoBack ? onBrowserBack(container.goBack) : undefined), [canGoBack]);
   return (
     <NavigationContainer
       ref={container}
       onReady={reopenEditor}
-      onStateChange={state => setStacked(Boolean(state?.index))}
+      onStateChange={() => setCanGoBack(container.canGoBack())}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator screenOptions={OWN_HEADERS}>

@@ -57,14 +57,14 @@ export function Confirm(props: ConfirmProps): ReactElement {
 }
 
 export function ConfirmDelete(props: {
-  question?: string;
+  question: string;
   remove: () => Promise<void>;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   return (
     <Confirm
-      question={props.question ?? t('common.deleteQuestion')}
+      question={props.question}
       action={t('common.delete')}
       onCancel={props.onClose}
       onConfirm={() => void attempt(props.remove()).then(done => done && props.onClose())}

@@ -35,6 +35,7 @@ export function BookmarksScreen(): ReactElement {
             limit={LENGTH_LIMITS.bookmarkLabel}
             rename={name => library.write([{ kind: 'bookmark', id, patch: { label: name } }])}
             remove={() => library.write([{ kind: 'bookmark', id, deleted: true }])}
+            removeQuestion={t('library.deleteNamedQuestion', { name: label })}
           />
         }
       >

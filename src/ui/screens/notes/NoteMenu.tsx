@@ -28,7 +28,13 @@ export function NoteMenu(props: { note: ChosenNote; onClose: () => void }): Reac
   }
   if (step === 'delete') {
     const remove = (): Promise<void> => library.write([{ kind, id, deleted: true }]);
-    return <ConfirmDelete remove={remove} onClose={onClose} />;
+    return (
+      <ConfirmDelete
+        question={t('library.deleteNamedQuestion', { name: note.title })}
+        remove={remove}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet title={note.title} onClose={onClose}>

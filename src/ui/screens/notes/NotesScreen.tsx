@@ -24,7 +24,13 @@ export function NotesScreen(): ReactElement {
   const folders = useFolders() ?? [];
   const folder = byMember(folders).get(folderId ?? '');
   const empty = folder ? (
-    <EmptyState text={t('library.emptyFolder')} />
+    <EmptyState
+      text={t(
+        folders.some(({ parentId }) => parentId === folder.id)
+          ? 'library.onlyFolders'
+          : 'library.emptyFolder',
+      )}
+    />
   ) : (
     <EmptyState text={t('library.noReflections')}>
       <Action mode="contained" onPress={() => routes.navigate('Tabs', { screen: 'Bible' })}>

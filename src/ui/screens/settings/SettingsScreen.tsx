@@ -9,7 +9,7 @@ import { Label } from '../../blocks/Label';
 import { Band, ListRow } from '../../blocks/lists';
 import { ChipRow, ToggleChip } from '../../blocks/ToggleChip';
 import { useRoutes } from '../../routes/params';
-import { layout, READING_LINE_HEIGHT } from '../../theme/tokens';
+import { layout, READING_LINE_HEIGHT, TOUCH_TARGET } from '../../theme/tokens';
 import { BackupRows } from './BackupRows';
 import { SyncRows } from './SyncRows';
 
@@ -30,14 +30,14 @@ export function SettingsScreen(): ReactElement {
       <ScrollView>
         <SyncRows />
         <Band>{t('library.textSize')}</Band>
-        <View style={[layout.row, layout.padded]}>
+        <View style={[layout.row, layout.padded, { alignItems: 'flex-start' }]}>
           <IconButton
             icon="minus"
             label={t('library.smaller')}
             disabled={textSize <= TEXT_SIZES.min}
             onPress={set({ textSize: textSize - SIZE_STEP })}
           />
-          <Label>{textSize}</Label>
+          <Label style={{ lineHeight: TOUCH_TARGET }}>{textSize}</Label>
           <IconButton
             icon="plus"
             label={t('library.larger')}

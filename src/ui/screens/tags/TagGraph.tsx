@@ -64,7 +64,7 @@ export function TagGraph({ tag }: { tag: TagLabel }): ReactElement | null {
               onPress={() => routes.push('Tag', { id })}
             >
               <View style={[layout.row, styles.node]}>
-                <Label size="small" numberOfLines={1} style={{ flexShrink: 1 }}>
+                <Label size="small" numberOfLines={2} style={styles.name}>
                   {name}
                 </Label>
                 <Label size="small" tone="primary" bold>
@@ -99,10 +99,12 @@ const styles = StyleSheet.create({
   cell: { width: '50%', height: ROW },
   left: { alignItems: 'flex-end', paddingRight: CHANNEL / 2 },
   right: { alignItems: 'flex-start', paddingLeft: CHANNEL / 2 },
+  name: { flexShrink: 1, lineHeight: 17 },
   node: {
+    minHeight: 32,
     gap: 6,
     paddingHorizontal: space.s,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
     borderRadius: 16,
     borderWidth: 1,
     borderColor: color.accent,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { byMember, named, tagNames } from '../../../domain/labels';
+import { byMember, named, TAG_SEPARATOR } from '../../../domain/labels';
 import { LENGTH_LIMITS } from '../../../domain/text';
 import { deleteLabel, renameTag, useTags } from '../../../state/notes';
 import { useServices } from '../../../state/services';
@@ -28,7 +28,7 @@ export function TagScreen({ route: { params } }: ScreenProps<'Tag'>): ReactEleme
           limit={LENGTH_LIMITS.tagName}
           merges={name => (named(tags, name) ?? tag) !== tag}
           // Editors separate tags by commas, so a tag's name holds none.
-          problem={name => (tagNames(name)[0] === name ? undefined : t('library.commaInTag'))}
+          problem={name => (TAG_SEPARATOR.test(name) ? t('library.commaInTag') : undefined)}
           rename={name => renameTag(library, tag, name)}
           remove={() => deleteLabel(library, 'tag', tag)}
           removeQuestion={t('library.deleteTagQuestion', { name: tag.name })}

@@ -1,14 +1,16 @@
+import i18next from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { foldName, folderNames, spellPath, tagNames } from '../../../domain/labels';
 import { LENGTH_LIMITS } from '../../../domain/text';
-import type { Filing } from '../../../state/notes';
+import { useTags, type Filing } from '../../../state/notes';
 import { FormField, lengthProblem } from '../../blocks/FormField';
 import { IconButton } from '../../blocks/Icon';
 import { TagChips } from '../../blocks/TagChips';
 import { FolderSheet } from '../../sheets/FolderSheet';
+import type { Problems } from './Form';
 
 export const filing = z.object({ folder: z.string(), tags: z.string() });
 
@@ -17,8 +19,10 @@ const firstProblem = (names: string[], limit: number): string | undefined =>
 const tagProblem = (tags: string) => firstProblem(tagNames(tags), LENGTH_LIMITS.tagName);
 const folderProblem = (path: string) => firstProblem(folderNames(path), LENGTH_LIMITS.folderName);
 
-export const isValidFiling = ({ folder = '', tags = '' }: Partial<Filing>): boolean =>
-  !folderProblem(folder) && !tagProblem(tags);
+export const filingProblems = ({ folder = '', tags = '' }: Partial<Filing>): Problems => ({
+  [i18next.t('library.folder')]: folderProblem(folder),
+  [i18next.t('common.Tags')]: tagProblem(tags),
+});
 
 interface FieldProps {
   text: string;
@@ -27,7 +31,7 @@ interface FieldProps {
 
 export function TagsField({ text, onChange }: FieldProps): ReactElement {
   const { t } = useTranslation();
-  const typed = tagNames(text).map(foldName);
+  const typed = tagNames(text, useTags()).map(foldName);
   return (
     <View>
       <FormField

@@ -12,15 +12,19 @@ import { Screen } from '../../bars/Screen';
 import { Action } from '../../blocks/Action';
 import { IconButton } from '../../blocks/Icon';
 import { Band } from '../../blocks/lists';
+import { notify } from '../../blocks/toasts';
 import { useEditorExit } from '../../blocks/useEditorExit';
 import { layout } from '../../theme/tokens';
+
+/** What keeps each field from being saved, by the field's name. */
+export type Problems = Record<string, string | false | undefined>;
 
 interface FormProps<Value> {
   title: string;
   draftName: string;
   schema: z.ZodType<Value>;
   saved: Value;
-  isValid: (value: Value) => boolean;
+  problems: (value: Value) => Problems;
   /** The record as it is stored now, if it is. */
   record?: Version;
   /** An editor of only some of a record offers no Delete. */
@@ -48,7 +52,13 @@ export function Form<Value extends object>(props: FormProps<Value>): ReactElemen
     const arrived = pickBy(props.saved, (_, name) => isEqual(get(typed, name), get(saved, name)));
     return props.save({ ...typed, ...(record && arrived) }, basedOn);
   }
-  const save = (): void => (props.isValid(value) ? exit.finish(write) : setRefused(true));
+  function save(): void {
+    const problem = Object.entries(props.problems(value)).find(([, text]) => text);
+    if (!problem) return exit.finish(write);
+    setRefused(true);
+    // The field itself may be out of view.
+    notify(problem.join(': '));
+  }
   return (
     <Screen
       title={props.title}

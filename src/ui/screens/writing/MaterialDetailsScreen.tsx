@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { cleanText, LENGTH_LIMITS } from '../../../domain/text';
 import { saveFiled, useFiled } from '../../../state/notes';
 import { useServices } from '../../../state/services';
-import { FormField, lengthProblem } from '../../blocks/FormField';
+import { emptyProblem, FormField, lengthProblem } from '../../blocks/FormField';
 import type { ScreenProps } from '../../routes/params';
-import { isValidFiling, TagsField } from './FilingFields';
+import { filingProblems, TagsField } from './FilingFields';
 import { Form } from './Form';
 
 const schema = z.object({ title: z.string(), tags: z.string() });
@@ -26,11 +26,10 @@ export function MaterialDetailsScreen({
       partOfRecord
       record={stored.item && { kind: 'material', ...stored.item }}
       saved={{ title: stored.item?.title ?? '', tags: stored.filing.tags }}
-      isValid={({ title, tags }) =>
-        Boolean(title.trim()) &&
-        !lengthProblem(title, LENGTH_LIMITS.title) &&
-        isValidFiling({ tags })
-      }
+      problems={({ title, tags }) => ({
+        [t('library.title')]: emptyProblem(title) || lengthProblem(title, LENGTH_LIMITS.title),
+        ...filingProblems({ tags }),
+      })}
       save={({ title, tags }) =>
         saveFiled(library, { tags }, ({ tagIds }) => ({
           kind: 'material',
@@ -45,7 +44,7 @@ export function MaterialDetailsScreen({
             label={t('library.title')}
             text={value.title}
             limit={LENGTH_LIMITS.title}
-            problem={!value.title.trim() && t('library.required')}
+            problem={emptyProblem(value.title)}
             onChange={title => change({ title })}
           />
           <TagsField text={value.tags} onChange={tags => change({ tags })} />

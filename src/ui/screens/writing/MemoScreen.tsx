@@ -11,7 +11,7 @@ import { LENGTH_LIMITS } from '../../../domain/text';
 import { useReading } from '../../../state/reader/useReading';
 import { useServices } from '../../../state/services';
 import { Choice } from '../../blocks/Choice';
-import { FormField, lengthProblem } from '../../blocks/FormField';
+import { emptyProblem, FormField, lengthProblem } from '../../blocks/FormField';
 import { Label } from '../../blocks/Label';
 import { useLanguage } from '../../messages/i18n';
 import type { ScreenProps } from '../../routes/params';
@@ -37,11 +37,12 @@ export function MemoScreen({ route: { params } }: ScreenProps<'Memo'>): ReactEle
       draftName={`memo/${params.id ?? verseId}`}
       schema={schema}
       saved={{ startChar, endChar, text }}
-      isValid={memo =>
-        memo.endChar > 0 &&
-        Boolean(memo.text.trim()) &&
-        !lengthProblem(memo.text, LENGTH_LIMITS.phraseMemo)
-      }
+      problems={memo => ({
+        [t('reader.memo')]:
+          (memo.endChar === 0 && t('library.pickPhrase')) ||
+          emptyProblem(memo.text) ||
+          lengthProblem(memo.text, LENGTH_LIMITS.phraseMemo),
+      })}
       record={stored && { kind: 'phraseMemo', ...stored }}
       save={(memo, basedOn) =>
         library.write([{ kind: 'phraseMemo', id, basedOn, fields: { ...memo, verseId } }])
@@ -74,7 +75,7 @@ export function MemoScreen({ route: { params } }: ScreenProps<'Memo'>): ReactEle
             label={t('reader.memo')}
             text={memo.text}
             limit={LENGTH_LIMITS.phraseMemo}
-            problem={refused && !memo.text.trim() && t('library.required')}
+            problem={refused && emptyProblem(memo.text)}
             onChange={typed => change({ text: typed })}
           />
         </>

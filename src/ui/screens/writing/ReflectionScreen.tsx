@@ -14,11 +14,15 @@ import { useServices } from '../../../state/services';
 import { FormField, lengthProblem } from '../../blocks/FormField';
 import { useLanguage } from '../../messages/i18n';
 import type { ScreenProps } from '../../routes/params';
-import { filing, FolderField, isValidFiling, TagsField } from './FilingFields';
+import { filing, filingProblems, FolderField, TagsField } from './FilingFields';
 import { Form } from './Form';
-import { LinkedVerses } from './LinkedVerses';
+import { allLinked, LinkedVerses, linkProblem } from './LinkedVerses';
 
-const fields = filing.extend({ title: z.string(), verses: z.array(z.number().refine(isVerseKey)) });
+const fields = filing.extend({
+  title: z.string(),
+  verses: z.array(z.number().refine(isVerseKey)),
+  reference: z.string().default(''),
+});
 /** Drafts from before rich text hold a plain `body`. */
 const schema = z.union([
   fields.extend({ html: z.string() }),
@@ -40,7 +44,7 @@ export function ReflectionScreen({
   const preset = params.id === undefined ? params.passages : [];
 
   function save(value: z.infer<typeof schema>, basedOn: string): Promise<void> {
-    const runs = verseRuns(value.verses);
+    const runs = verseRuns(allLinked(value));
     const citations = runs.slice(0, 2).map(run => formatPassage(run, language));
     const bodyHtml = cleanHtml(value.html);
     const written = {
@@ -70,12 +74,13 @@ export function ReflectionScreen({
         title: note?.title ?? '',
         html: note?.bodyHtml || '<p></p>',
         verses,
+        reference: '',
       }}
-      isValid={value =>
-        value.verses.length > 0 &&
-        !lengthProblem(value.title, LENGTH_LIMITS.title) &&
-        isValidFiling(value)
-      }
+      problems={value => ({
+        [t('library.title')]: lengthProblem(value.title, LENGTH_LIMITS.title),
+        [t('materials.links')]: linkProblem(value, language),
+        ...filingProblems(value),
+      })}
       readLatest={async () => editor.current?.read().then(html => ({ html }))}
       save={save}
     >
@@ -94,7 +99,7 @@ export function ReflectionScreen({
             formatLabels={formatLabels as Record<Format, string>}
             onChange={html => change({ html })}
           />
-          <LinkedVerses verses={value.verses} onChange={keys => change({ verses: keys })} />
+          <LinkedVerses links={value} onChange={change} />
           <FolderField text={value.folder} onChange={folder => change({ folder })} />
           <TagsField text={value.tags} onChange={tags => change({ tags })} />
         </>

@@ -7,10 +7,10 @@ import { bookOf, chapterOf } from '../../../domain/bible/verseKey';
 import { summaryId } from '../../../domain/ids';
 import { saveFiled, useFiled } from '../../../state/notes';
 import { useServices } from '../../../state/services';
-import { FormField } from '../../blocks/FormField';
+import { emptyProblem, FormField } from '../../blocks/FormField';
 import { useLanguage } from '../../messages/i18n';
 import type { ScreenProps } from '../../routes/params';
-import { filing, FolderField, isValidFiling, TagsField } from './FilingFields';
+import { filing, filingProblems, FolderField, TagsField } from './FilingFields';
 import { Form } from './Form';
 
 const schema = filing.extend({ body: z.string() });
@@ -31,7 +31,10 @@ export function SummaryScreen({ route: { params } }: ScreenProps<'Summary'>): Re
       draftName={`summary/${id}`}
       schema={schema}
       saved={{ ...stored.filing, body: item?.bodyText ?? '' }}
-      isValid={value => Boolean(value.body.trim()) && isValidFiling(value)}
+      problems={value => ({
+        [t('library.body')]: emptyProblem(value.body),
+        ...filingProblems(value),
+      })}
       save={(value, basedOn) =>
         saveFiled(library, value, filed => ({
           kind: 'summary',
@@ -48,7 +51,7 @@ export function SummaryScreen({ route: { params } }: ScreenProps<'Summary'>): Re
             multiline
             label={t('library.body')}
             text={value.body}
-            problem={refused && !value.body.trim() && t('library.required')}
+            problem={refused && emptyProblem(value.body)}
             onChange={body => change({ body })}
           />
           <FolderField text={value.folder} onChange={folder => change({ folder })} />

@@ -70,7 +70,11 @@ export function usePaneMenu(side: Side): { title: string; items: MenuItem[] } {
     item(
       'bookmark-plus-outline',
       t(bookmarks.data?.length ? 'reader.removeBookmark' : 'reader.bookmarkChapter'),
-      () => void attempt(toggleBookmark(library, chapter, title), t('common.saved')),
+      () =>
+        void attempt(
+          toggleBookmark(library, chapter, title),
+          t(bookmarks.data?.length ? 'reader.bookmarkRemoved' : 'reader.bookmarkAdded'),
+        ),
     ),
     item('bookmark-multiple-outline', t('library.bookmarks'), () => routes.navigate('Bookmarks')),
     item('cog-outline', t('library.settings'), () => routes.navigate('Settings')),
