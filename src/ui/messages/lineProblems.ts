@@ -14,6 +14,7 @@ export function describeLineProblem(problem: LineProblem, language: Language): s
         length: problem.length,
       });
     case 'emptyHeading':
+    case 'framing':
     case 'noRange':
     case 'title':
     case 'tooMany':
