@@ -13,7 +13,7 @@ export type BookMapRow =
   | { kind: 'chapters'; chapters: { key: VerseKey; outlined: boolean }[]; level: number }
   | { kind: 'chapterPoint'; point: NumberedPoint; level: number };
 
-/** A book's sections, each followed by its chapters and by the points of their own outlines. */
+/** A book's sections, each followed by its chapters and by the main points of their own outlines. */
 export function bookMap(
   book: number,
   bookItems: readonly OutlineItem[],
@@ -29,7 +29,9 @@ export function bookMap(
   function contents(range: VerseRange, level: number): BookMapRow[] {
     const keys = chaptersOf(range);
     const chapters = keys.map(key => ({ key, outlined: pointsOf(key).length > 0 }));
-    const points = keys.flatMap(pointsOf).filter(point => rangesOverlap(point, range));
+    const points = keys
+      .flatMap(pointsOf)
+      .filter(point => point.level === 0 && rangesOverlap(point, range));
     return [
       { kind: 'chapters', chapters, level },
       ...points.map(point => ({ kind: 'chapterPoint' as const, point, level })),

@@ -2,7 +2,7 @@ import { chapterPassage, containsVerse, rangesOverlap } from '../bible/passage';
 import type { VerseKey } from '../bible/verseKey';
 import type { Language } from '../language';
 import type { OutlineItem } from '../records';
-import { numberPoints, toPoints, type NumberedPoint } from './points';
+import { numberPoints, toPoints, type NumberedPoint, type Point } from './points';
 
 export interface Heading extends NumberedPoint {
   source: 'book' | 'chapter';
@@ -24,6 +24,10 @@ export function sectionsInChapter(
     .filter(point => rangesOverlap(point, chapter))
     .map(point => ({ ...point, source, continuing: point.start < chapter.start }));
 }
+
+/** Of some sections in their outline's order, those that have none of the others beneath them. */
+export const innermost = <Section extends Point>(sections: readonly Section[]): Section[] =>
+  sections.filter((section, index) => (sections[index + 1]?.level ?? 0) <= section.level);
 
 /** The headings that stand before each verse of a chapter, the book's first. */
 export function chapterHeadings(

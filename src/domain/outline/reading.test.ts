@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { points, ROMANS, romans8 } from '../../../test/outlinePoints';
 import { chapterOf, verseOf } from '../bible/verseKey';
 import { bookMap } from './bookMap';
-import { chapterHeadings, currentSection } from './headings';
+import { chapterHeadings, currentSection, innermost } from './headings';
 import { levelLabel, outlineLabels } from './numbering';
 import { toItems } from './points';
 
@@ -37,7 +37,12 @@ test("headings stand before their first verse, after the book's continuing secti
   ]);
 });
 
-test("the book map lists every chapter, with the chapters' outlines beneath", () => {
+test('the innermost sections are those with none beneath them', () => {
+  const sections = points('A 1:1-8:4', ' a 6:1-8:4', '  x 7:1-8:4', 'B 5-9', 'C 10-39', ' c 10-39');
+  expect(innermost(sections).map(section => section.heading)).toEqual(['x', 'B', 'c']);
+});
+
+test("the book map lists every chapter, with the chapters' main points beneath", () => {
   const rows = bookMap(ROMANS, bookItems, new Map([[8, chapterItems]]), 'en').map(row =>
     row.kind === 'chapters'
       ? row.chapters.map(c => `${chapterOf(c.key)}${c.outlined ? '*' : ''}`).join(' ')
@@ -49,7 +54,6 @@ test("the book map lists every chapter, with the chapters' outlines beneath", ()
     'Life',
     '6 7 8*',
     'A',
-    'a',
     'B',
     'gap',
     '9 10 11 12 13 14 15 16',

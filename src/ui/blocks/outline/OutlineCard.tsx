@@ -2,8 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../Action';
-import { bookName } from '../../../domain/bible/citation';
-import { bookOf, type VerseKey } from '../../../domain/bible/verseKey';
+import type { VerseKey } from '../../../domain/bible/verseKey';
 import { sectionsInChapter } from '../../../domain/outline/headings';
 import { chapterScope } from '../../../domain/outline/scope';
 import { formatRange } from '../../../domain/outline/text/formatOutline';
@@ -13,10 +12,10 @@ import { useLanguage } from '../../messages/i18n';
 import { useRoutes } from '../../routes/params';
 import { color, layout, space } from '../../theme/tokens';
 import { IconButton } from '../Icon';
-import { Label } from '../Label';
-import { Tap } from '../Tap';
+import { Breadcrumb } from './Breadcrumb';
 import { PointRow } from './PointRow';
 import type { OutlinedChapter } from './props';
+import { useTextScale } from './ScaledLabel';
 import { SectionButton } from './SectionButton';
 
 const COMPACT_ROWS = 5;
@@ -31,26 +30,19 @@ export const OutlineCard = memo(function OutlineCard(props: OutlineCardProps): R
   const [language, routes, dispatch] = [useLanguage(), useRoutes(), useAppDispatch()];
   const collapsed = useSetting('collapseOutline');
   const [expandedIn, setExpandedIn] = useState<VerseKey>();
-  const [scope, book] = [chapterScope(chapter), bookOf(chapter)];
+  const scale = useTextScale();
+  const scope = chapterScope(chapter);
   const points = sectionsInChapter(chapterItems, 'chapter', chapter, language);
   const sections = sectionsInChapter(bookItems, 'book', chapter, language);
   const compact = points.length > COMPACT_ROWS && expandedIn !== chapter;
   const shown = compact ? points.filter(point => point.level === 0).slice(0, COMPACT_ROWS) : points;
   const edit = (): void => routes.navigate('OutlineEditor', { scope });
-  const crumbs = sections.map(
-    section => `${section.heading}, ${formatRange(section, { book, chapter: null }, language)}`,
-  );
-  const name = bookName(book, language);
 
   return (
     <View style={[layout.column, { padding: space.s }]}>
       <View testID="outline-card" style={styles.card}>
         <View style={layout.row}>
-          <Tap style={styles.crumb} onPress={() => routes.navigate('BookOutline', { book })}>
-            <Label size="small" tone="primary" bold numberOfLines={collapsed ? 1 : 3}>
-              {crumbs.length > 0 ? `${name} › ${crumbs.join(' · ')}` : t('outlines.of', { name })}
-            </Label>
-          </Tap>
+          <Breadcrumb chapter={chapter} sections={sections} collapsed={collapsed} scale={scale} />
           {points.length === 0 ? (
             <Action icon="pencil-outline" onPress={edit}>
               {t('outlines.write')}
@@ -77,6 +69,7 @@ export const OutlineCard = memo(function OutlineCard(props: OutlineCardProps): R
             <PointRow
               key={point.id}
               point={point}
+              scale={scale}
               range={formatRange(point, scope, language)}
               onPress={() => onGoTo(point.start)}
             >
@@ -95,5 +88,4 @@ export const OutlineCard = memo(function OutlineCard(props: OutlineCardProps): R
 
 const styles = StyleSheet.create({
   card: { backgroundColor: color.tint, borderRadius: space.m },
-  crumb: { flex: 1, paddingLeft: space.m },
 });

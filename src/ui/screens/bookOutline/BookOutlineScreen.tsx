@@ -3,35 +3,24 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chapterCount } from '../../../domain/bible/books';
 import { bookName } from '../../../domain/bible/citation';
-import { chapterPassage, versePassage } from '../../../domain/bible/passage';
-import { bookMap, type BookMapRow } from '../../../domain/outline/bookMap';
+import { bookMap } from '../../../domain/outline/bookMap';
 import { toPoints } from '../../../domain/outline/points';
-import { formatOutline, formatRange } from '../../../domain/outline/text/formatOutline';
+import { formatOutline } from '../../../domain/outline/text/formatOutline';
 import { useBookOutlines } from '../../../state/outlines/outlines';
-import { useAppSelector } from '../../../state/store';
+import { useLinkedNotes } from '../../../state/reader/useReading';
 import { Screen } from '../../bars/Screen';
 import { Action } from '../../blocks/Action';
-import { ChapterGrid } from '../../blocks/ChapterGrid';
 import { IconButton } from '../../blocks/Icon';
-import { Label } from '../../blocks/Label';
 import { Band } from '../../blocks/lists';
-import { PointRow } from '../../blocks/outline/PointRow';
-import { SectionButton } from '../../blocks/outline/SectionButton';
 import { copy } from '../../blocks/toasts';
 import { useLanguage } from '../../messages/i18n';
-import { useOpenPassage, type ScreenProps } from '../../routes/params';
-import { space } from '../../theme/tokens';
-import { useLinkedNotes } from '../../../state/reader/useReading';
+import type { ScreenProps } from '../../routes/params';
+import { MapRow } from './MapRow';
 
 export function BookOutlineScreen({ route, navigation }: ScreenProps<'BookOutline'>): ReactElement {
   const { book } = route.params;
   const { t } = useTranslation();
-  const [language, openPassage, outlines] = [
-    useLanguage(),
-    useOpenPassage(),
-    useBookOutlines(book),
-  ];
-  const side = useAppSelector(state => state.reader.active);
+  const [language, outlines] = [useLanguage(), useBookOutlines(book)];
   const links = useLinkedNotes(book);
   const scope = { book, chapter: null };
   const rows = useMemo(
@@ -39,36 +28,6 @@ export function BookOutlineScreen({ route, navigation }: ScreenProps<'BookOutlin
     [book, outlines, language],
   );
   const edit = (): void => navigation.navigate('OutlineEditor', { scope });
-
-  function renderRow({ item: row }: { item: BookMapRow }): ReactElement {
-    if (row.kind === 'chapters') {
-      return (
-        <ChapterGrid
-          chapters={row.chapters.map(({ key }) => key)}
-          outlined={outlines?.byChapter}
-          onPress={key => openPassage(chapterPassage(key))}
-        />
-      );
-    }
-    if (row.kind === 'gap') {
-      return (
-        <Label size="small" tone="quiet" style={{ padding: space.m }}>
-          {t('outlines.gap', { range: formatRange(row.range, scope, language) })}
-        </Label>
-      );
-    }
-    const { point } = row;
-    return (
-      <PointRow
-        point={point}
-        minor={row.kind === 'chapterPoint'}
-        range={formatRange(point, scope, language)}
-        onPress={() => openPassage(versePassage(point.start, point.end))}
-      >
-        <SectionButton section={point} side={side} links={links} />
-      </PointRow>
-    );
-  }
 
   const own = outlines?.own ?? [];
   const copyOwn = (): void => copy(formatOutline(toPoints(own), scope, language));
@@ -93,7 +52,9 @@ export function BookOutlineScreen({ route, navigation }: ScreenProps<'BookOutlin
         data={rows}
         extraData={links}
         getItemType={row => row.kind}
-        renderItem={renderRow}
+        renderItem={({ item }) => (
+          <MapRow row={item} book={book} outlined={outlines?.byChapter} links={links} />
+        )}
       />
     </Screen>
   );
