@@ -15,6 +15,11 @@ async function editRomans8(app) {
   await app.pasteOutline(ROMANS_8);
 }
 
+const LONG_HEADING = '육신의 생각과 영의 생각은 어떻게 다르며 우리는 무엇을 따라 사는가';
+
+const editorVerse = (page, id) => page.getByTestId(`verse-${id}`).locator('visible=true');
+const heightOf = async locator => (await locator.boundingBox()).height;
+
 async function copied(app) {
   await app.tap('복사·더보기');
   await app.tap('개요만 복사');
@@ -96,7 +101,9 @@ test('suggested sections take headings by Enter; bad rows are refused, gaps offe
   await app.verse('ROM.8.1').waitFor();
   await app.tap('개요 쓰기');
   await app.tap('단락 제안');
-  await expect(app.field('Ⅱ. 제목')).toHaveAttribute('placeholder', /“그러므로 형제들아/);
+  await expect(app.field('Ⅱ. 제목')).toHaveAttribute('placeholder', /^“그러므로 형제들아/);
+  await app.tap('단락 제안');
+  await expect(app.text('이미 제안대로 나뉘어 있습니다')).toBeVisible();
   await app.field('Ⅰ. 제목').fill('자유');
   await page.keyboard.press('Enter');
   await expect(app.field('Ⅱ. 제목')).toBeFocused();
@@ -156,6 +163,7 @@ test('pasting shows what it did not understand, and a draft survives a reload', 
   await expect(app.text('2: 2. 둘 (3-99) — 로마서 8장은 39절까지 있습니다')).toBeVisible();
   await expect(app.button('뒤에 추가')).toBeEnabled();
   await app.tap('취소');
+  await app.confirm('버리기');
   await app.restart();
   await expect(app.text('쓰던 내용을 되살렸습니다')).toBeVisible();
   expect(await copied(app)).toBe(ROMANS_8);
@@ -178,6 +186,7 @@ test('a book outline shows in its chapters, on its page and in the picker', asyn
   await app.tap('개요 쓰기');
   await app.field('Ⅰ. 제목').fill('복음');
   await app.tap('로마서 6 장');
+  await expect(app.button('로마서 6 장, 단락이 시작되는 장')).toBeVisible();
   await app.field('Ⅱ. 제목').fill('새 삶');
   await app.save();
   await expect(app.text('16장 중 1장에 개요가 있습니다')).toBeVisible();
@@ -188,4 +197,169 @@ test('a book outline shows in its chapters, on its page and in the picker', asyn
   await page.getByTestId('pick-chapter-a').click();
   await app.tap(/한 몸/);
   await app.expectTop('a', 'ROM.12.3');
+});
+
+test('text in the paste box survives a reload, and is discarded only when asked', async ({
+  app,
+}) => {
+  await app.tap('개요');
+  await app.tap('붙여넣기');
+  const box = app.field('여기에 개요를 붙여넣으세요');
+  await expect(box).toHaveAttribute('placeholder', /1\. 큰 제목 \(1-4절\)/);
+  expect(await heightOf(box)).toBeGreaterThan(400);
+  await expect(app.button('단락 제안')).toBeHidden();
+  await box.fill('빛 1-5\n궁창 6-8');
+  await app.restart();
+  for (const [way, question] of [
+    ['뒤로', '저장하지 않은 내용을'],
+    ['취소', '붙여넣은 글을'],
+  ]) {
+    await app.tap(way);
+    await expect(app.text(`${question} 버릴까요?`)).toBeVisible();
+    await app.confirm('취소');
+  }
+  await expect(box).toHaveValue('빛 1-5\n궁창 6-8');
+  await app.tap('적용');
+  await app.restart();
+  await expect(app.field('Ⅱ. 제목')).toHaveValue('궁창');
+  await app.tap('붙여넣기');
+  await expect(box).toHaveValue('');
+  await expect(app.button('실행 취소')).toBeDisabled();
+});
+
+test('a draft of points alone, as earlier releases stored it, comes back', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(
+    draft => localStorage.setItem('preferences\\draft/outline/1/1', draft),
+    JSON.stringify([{ id: 0, heading: '창조', start: 1001001, end: 1001005, level: 0 }]),
+  );
+  await app.tap('개요');
+  await expect(app.text('쓰던 내용을 되살렸습니다')).toBeVisible();
+  expect(await copied(app)).toBe('Ⅰ. 창조 (1–5절)');
+});
+
+test('the range dialog applies typing and steps as one edit, or cancels them', async ({ app }) => {
+  await editRomans8(app);
+  await app.tap('1–11절');
+  await app.tap('끝 절 −1');
+  await app.confirm('취소');
+  expect(await copied(app)).toBe(ROMANS_8);
+  await app.tap('1–11절');
+  await app.field('범위').fill('2-4');
+  await app.tap('끝 절 +1');
+  await app.confirm('적용');
+  await expect(app.button('2–5절')).toBeVisible();
+  await app.tap('실행 취소');
+  expect(await copied(app)).toBe(ROMANS_8);
+});
+
+test('a heading wraps, grows and shrinks, and takes no line break', async ({ app, page }) => {
+  await editRomans8(app);
+  const [first, second] = [app.field('Ⅰ. 제목'), app.field('가. 제목')];
+  await first.fill('');
+  await app.compose(LONG_HEADING);
+  expect(await heightOf(first)).toBeGreaterThan(80);
+  expect(await first.evaluate(field => field.scrollHeight - field.clientHeight)).toBe(0);
+  await page.keyboard.insertText('가');
+  await page.keyboard.press('Shift+Enter');
+  await expect(first).toHaveValue(LONG_HEADING);
+  await expect(second).toBeFocused();
+  await page.evaluate(() => navigator.clipboard.writeText(':\n결코'));
+  await page.keyboard.press('ControlOrMeta+V');
+  await expect(second).toHaveValue('정죄함이 없다: 결코');
+  await page.keyboard.insertText('!');
+  await expect(second).toHaveValue('정죄함이 없다: 결코!');
+  await first.fill('자유');
+  expect(await heightOf(first)).toBe(44);
+});
+
+test('a short screen keeps its room for rows and text, side by side when it is wide', async ({
+  app,
+  page,
+}) => {
+  await editRomans8(app);
+  await page.setViewportSize({ width: 360, height: 340 });
+  await app.restart();
+  await app.field('Ⅰ. 제목').waitFor();
+  await expect(editorVerse(page, 'ROM.8.1')).toBeInViewport({ ratio: 1 });
+  await app.field('나. 제목').click();
+  const verse = editorVerse(page, 'ROM.8.12');
+  await expect(verse).toBeInViewport({ ratio: 1 });
+  await expect(app.text('쓰던 내용을 되살렸습니다')).not.toBeInViewport();
+  await expect(app.text('절을 누르면')).not.toBeInViewport();
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect.poll(async () => (await verse.boundingBox()).x).toBeGreaterThanOrEqual(320);
+});
+
+test('a chapter of one section says that it has none to suggest, and stays unedited', async ({
+  app,
+}) => {
+  await app.read('PSA.23');
+  await app.verse('PSA.23.1').waitFor();
+  await app.tap('개요');
+  await app.tap('단락 제안');
+  await expect(app.text('제안할 단락 구분이 없습니다')).toBeVisible();
+  await app.tap('뒤로');
+  await expect(app.button('개요 쓰기')).toBeVisible();
+});
+
+test('a written outline opens where the reader is, and waits for a tap', async ({ app, page }) => {
+  await editRomans8(app);
+  await app.save();
+  await expect(app.button('로마서 8장 개요')).toBeVisible();
+  await app.read('ROM.8.35');
+  await app.expectTop('a', 'ROM.8.35');
+  await app.tap('개요');
+  await expect(page.getByRole('heading', { name: '로마서 8장 개요' })).toBeVisible();
+  await expect(editorVerse(page, 'ROM.8.35')).toBeInViewport();
+  await expect(app.field('Ⅲ. 제목')).toBeInViewport();
+  await expect(page.locator('textarea:focus')).toHaveCount(0);
+  await app.tap('뒤로');
+  await app.verse('ROM.8.35').click();
+  await app.tap('단락 시작');
+  await expect(app.field('Ⅳ. 제목')).toBeFocused();
+});
+
+test('the card, the headings and the editor’s text follow the text size', async ({ app, page }) => {
+  await editRomans8(app);
+  await app.save();
+  for (const [textSize, size] of [
+    [20, '16px'],
+    [30, '24px'],
+  ]) {
+    await page.evaluate(
+      settings => localStorage.setItem('preferences\\settings', settings),
+      JSON.stringify({ textSize }),
+    );
+    await app.restart();
+    for (const block of ['outline-card', 'text-headings'])
+      await expect(page.getByTestId(block).getByText('성령 안의 자유')).toHaveCSS(
+        'font-size',
+        size,
+      );
+    await app.tap('개요');
+    await app.field('Ⅰ. 제목').waitFor();
+    await expect(editorVerse(page, 'ROM.8.1').getByText('그러므로')).toHaveCSS('font-size', size);
+    await app.tap('뒤로');
+  }
+});
+
+test('a book outline of two levels reads inwards on its page, and continues in one line', async ({
+  app,
+  page,
+}) => {
+  await editRomans8(app);
+  await app.save();
+  await app.menu('책 개요');
+  await app.tap('개요 쓰기');
+  await app.pasteOutline('1. 교리 (1-11장)\n  가. 죄와 의 (1-5장)\n  나. 새 삶 (6-8장)');
+  await app.save();
+  const left = async name => (await app.button(name).boundingBox()).x;
+  expect(await left(/^성령 안의 자유/)).toBeGreaterThan(await left(/^나\. ?새 삶/));
+  await expect(app.button(/정죄함이 없다/)).toBeHidden();
+  await app.tap('로마서 8 장, 개요 있음');
+  await expect(app.button(/^로마서 ›/)).toHaveText('로마서 › 교리 › 새 삶6–8장');
+  await expect(page.getByRole('heading', { name: '(계속)' })).toHaveText(['나. 새 삶 (계속)']);
 });

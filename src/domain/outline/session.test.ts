@@ -6,10 +6,12 @@ import {
   nextHeading,
   openSession,
   redoEdit,
+  selectPoint,
   tapVerse,
   typeHeading,
   undoEdit,
 } from './session';
+import { replacePoints } from './starters';
 
 const open = (...outline) => openSession({ book: ROMANS, chapter: 8 }, points(...outline));
 const shown = session => lines(session.history.present);
@@ -46,4 +48,25 @@ test('a syllable that arrives for a deleted point changes no other', () => {
 test('the 1,001st point is refused', () => {
   const session = applyEdit(open(...Array(1000).fill('A 1-1')), outline => addSubPoint(outline, 0));
   expect([session.full, session.history.present.length]).toEqual([true, 1000]);
+});
+
+test('a written outline opens on the section being read, until a point is taken up', () => {
+  const scope = { book: ROMANS, chapter: 8 };
+  const opened = openSession(scope, points('A 1-30', 'B 31-39', ' b 35-39'), romans8(36));
+  expect([opened.selected, opened.readingAt]).toEqual([2, romans8(36)]);
+  expect(selectPoint(opened, 2).readingAt).toBeUndefined();
+  expect(tapVerse(opened, romans8(38)).readingAt).toBeUndefined();
+  expect(openSession(scope, points('A 1-30', ' a 1-4'), romans8(1)).selected).toBe(0);
+  expect(openSession(scope, [], romans8(36)).readingAt).toBeUndefined();
+});
+
+test('a heading holds no line break', () => {
+  expect(shown(type(open(), '성령 안의\r\n자유'))).toEqual(['성령 안의 자유 1-39']);
+});
+
+test('replacing an outline with itself is no edit', () => {
+  const replaced = (...fresh) =>
+    applyEdit(open('A 1-17'), now => replacePoints(now, points(...fresh)));
+  expect(replaced('A 1-17').history.past).toEqual([]);
+  expect(shown(replaced('A 1-18'))).toEqual(['A 1-18']);
 });

@@ -1,9 +1,9 @@
 /** Ways to begin an outline other than from nothing. */
 import { rangesOverlap, type VerseRange } from '../bible/passage';
 import type { OutlineItem } from '../records';
-import { toPoints, type Point } from './points';
+import { toPoints, type Point, type Points } from './points';
 import { scopePassage, type OutlineScope } from './scope';
-import { settle, unusedId, verseBefore } from './tree';
+import { changed, pointAt, settle, unusedId, verseBefore } from './tree';
 
 /**
  * Blank points on the bundled boundaries (level 1 a section, level 2 a part of one). A chapter that
@@ -38,7 +38,15 @@ export const appendPoints = (points: readonly Point[], added: readonly Point[]):
   return settle([...points, ...added.map((point, index) => ({ ...point, id: firstId + index }))]);
 };
 
-const HINT_LENGTH = 24;
+/** Whether two outlines read the same, whatever their points' ids. */
+export const sameOutline = (a: Points, b: Points): boolean =>
+  a.length === b.length && a.every((point, index) => changed(point, pointAt(b, index)) === point);
+
+/** Putting the same outline in its own place is no edit. */
+export const replacePoints = (points: Points, fresh: Points): Points =>
+  sameOutline(points, fresh) ? points : appendPoints(points, fresh).slice(points.length);
+
+const HINT_LENGTH = 14;
 
 /** The first few words of a verse. */
 export function openingWords(text: string): string {

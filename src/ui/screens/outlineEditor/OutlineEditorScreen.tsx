@@ -1,15 +1,13 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { bookName, formatNarrow, formatPassage } from '../../../domain/bible/citation';
 import type { Verse } from '../../../domain/bible/verse';
 import { numberPoints, toItems, type Points } from '../../../domain/outline/points';
 import { MAX_OUTLINE_ITEMS, scopePassage } from '../../../domain/outline/scope';
-import { redoEdit, tapVerse, undoEdit } from '../../../domain/outline/session';
+import { redoEdit, selectPoint, undoEdit } from '../../../domain/outline/session';
 import {
-  appendPoints,
-  openingWords,
   pointsFromChapters,
+  replacePoints,
+  sameOutline,
   suggestPoints,
 } from '../../../domain/outline/starters';
 import { formatOutline } from '../../../domain/outline/text/formatOutline';
@@ -21,19 +19,18 @@ import { Screen } from '../../bars/Screen';
 import { ToolStrip } from '../../bars/ToolStrip';
 import { Action, Problem } from '../../blocks/Action';
 import { IconButton } from '../../blocks/Icon';
-import { Band } from '../../blocks/lists';
-import { attempt, copy } from '../../blocks/toasts';
+import { attempt, copy, notify } from '../../blocks/toasts';
 import { useEditorExit } from '../../blocks/useEditorExit';
 import { useLanguage } from '../../messages/i18n';
 import type { ScreenProps, StackParams } from '../../routes/params';
 import { Confirm } from '../../sheets/Confirm';
 import { MenuSheet, type MenuItem } from '../../sheets/Sheet';
-import { layout, WIDE } from '../../theme/tokens';
+import { editorTitle } from './editorTitle';
 import { PastePanel } from './PastePanel';
-import { PointList } from './PointList';
-import { PointMenu, RangeDialog } from './PointSheets';
-import { ScriptureColumn } from './ScriptureColumn';
+import { PointMenu } from './PointMenu';
+import { RangeDialog } from './RangeDialog';
 import { useOutlineSession } from './useOutlineSession';
+import { useSideBySide, Workspace } from './Workspace';
 
 type Overlay =
   | { kind: 'range' | 'menu'; id: number }
@@ -48,46 +45,43 @@ function OutlineEditor(
   const { scope, outlines } = props;
   const { t } = useTranslation();
   const [language, { bible, library }] = [useLanguage(), useServices()];
-  const wide = useWindowDimensions().width >= WIDE;
+  const title = editorTitle(scope, language, useSideBySide());
   const items =
     scope.chapter === null ? outlines.own : (outlines.byChapter.get(scope.chapter) ?? []);
   const editor = useOutlineSession(scope, items, props.splitAt);
   const { session, update, edit } = editor;
   const { present, past, future } = session.history;
   const points = useMemo(() => numberPoints(present, language), [present, language]);
-  const exit = useEditorExit({
-    draftName: editor.draftName,
-    value: present,
-    saved: editor.saved,
-    record: items.length > 0 ? { kind: 'outline', ...scope, items } : undefined,
-  });
+  const exit = useEditorExit(editor.editing);
   const verses = useReading('krv', scopePassage(scope))?.verses ?? NO_VERSES;
-  const texts = useMemo(() => new Map(verses.map(({ key, text }) => [key, text])), [verses]);
-  const [overlay, setOverlay] = useState<Overlay>();
+  const [overlay, setOverlay] = useState<Overlay | undefined>(
+    editor.pasted ? { kind: 'paste' } : undefined,
+  );
+  // The paste panel hides the outline, so nothing else may change it meanwhile.
+  const pasting = overlay?.kind === 'paste';
   const [checking, setChecking] = useState(false);
   const close = useCallback(() => setOverlay(undefined), []);
   const openPoint = useCallback(
     (kind: 'range' | 'menu', id: number) => setOverlay({ kind, id }),
     [],
   );
-  const startAt = useCallback(
-    ({ key }: { key: number }) => update(now => tapVerse(now, key)),
-    [update],
-  );
 
   const written = present.some(point => point.heading);
-  const replaceWith = (fresh: Points): void =>
-    edit(now => appendPoints(now, fresh).slice(now.length));
+  const replaceWith = (fresh: Points): void => edit(now => replacePoints(now, fresh));
   const offer = (fresh: Points): void =>
     written ? setOverlay({ kind: 'replace', points: fresh }) : replaceWith(fresh);
-  const suggest = async (): Promise<void> =>
-    offer(suggestPoints(await bible.sections(scopePassage(scope)), scope));
+  async function suggest(): Promise<void> {
+    const fresh = suggestPoints(await bible.sections(scopePassage(scope)), scope);
+    if (fresh.length < 2) notify(t('outlines.nothingToSuggest'));
+    else if (sameOutline(fresh, present)) notify(t('outlines.alreadySuggested'));
+    else offer(fresh);
+  }
   const removeOutline = (): void =>
     exit.remove(basedOn => saveOutline(library, scope, [], basedOn));
   function save(): void {
     const refused = present.find(point => headingProblem(point.heading));
     setChecking(Boolean(refused));
-    if (refused) update(now => ({ ...now, selected: refused.id }));
+    if (refused) update(now => selectPoint(now, refused.id));
     else if (present.length === 0) removeOutline();
     else exit.finish(basedOn => saveOutline(library, scope, toItems(present), basedOn));
   }
@@ -117,76 +111,63 @@ function OutlineEditor(
       onPress: removeOutline,
     },
   ];
-  const name =
-    scope.chapter === null
-      ? bookName(scope.book, language)
-      : (wide ? formatPassage : formatNarrow)(scopePassage(scope), language);
   const index = points.findIndex(point => overlay && 'id' in overlay && point.id === overlay.id);
-  const sheet = { points, index, scope, edit, onClose: close };
+  const sheet = { index, scope, edit, onClose: close };
 
   return (
     <Screen
       wide
-      title={wide ? t('outlines.of', { name }) : name}
+      title={title}
       actions={
         <>
           <IconButton
             icon="undo"
             label={t('outlines.undo')}
-            disabled={!past.length}
+            disabled={pasting || !past.length}
             onPress={() => update(undoEdit)}
           />
           <IconButton
             icon="redo"
             label={t('outlines.redo')}
-            disabled={!future.length}
+            disabled={pasting || !future.length}
             onPress={() => update(redoEdit)}
           />
-          <Action compact mode="contained" disabled={overlay?.kind === 'paste'} onPress={save}>
+          <Action compact mode="contained" disabled={pasting} onPress={save}>
             {t('common.save')}
           </Action>
         </>
       }
     >
-      <ToolStrip
-        tools={[
-          { label: t('outlines.suggest'), onPress: () => void attempt(suggest()) },
-          { label: t('outlines.paste'), onPress: () => setOverlay({ kind: 'paste' }) },
-          { label: t('outlines.more'), onPress: () => setOverlay({ kind: 'more' }) },
-        ]}
-      />
-      {editor.restored && <Band>{t('common.draftRestored')}</Band>}
-      <Problem text={session.full && t('outlines.tooMany', { limit: MAX_OUTLINE_ITEMS })} />
-      {overlay?.kind === 'paste' ? (
+      {pasting ? (
         <PastePanel
           scope={scope}
           written={written}
-          onDone={change => (close(), change && edit(change))}
+          text={editor.pasted}
+          onChange={editor.setPasted}
+          onDone={change => (close(), editor.setPasted(''), change && edit(change))}
         />
       ) : (
-        <View style={[layout.fill, wide && { flexDirection: 'row' }]}>
-          <PointList
+        <>
+          <ToolStrip
+            tools={[
+              { label: t('outlines.suggest'), onPress: () => void attempt(suggest()) },
+              { label: t('outlines.paste'), onPress: () => setOverlay({ kind: 'paste' }) },
+              { label: t('outlines.more'), onPress: () => setOverlay({ kind: 'more' }) },
+            ]}
+          />
+          <Problem text={session.full && t('outlines.tooMany', { limit: MAX_OUTLINE_ITEMS })} />
+          <Workspace
             {...editor}
             points={points}
+            verses={verses}
             checking={checking}
-            hintFor={key => t('outlines.hint', { words: openingWords(texts.get(key) ?? '') })}
             onOpen={openPoint}
           />
-          <ScriptureColumn
-            scope={scope}
-            verses={verses}
-            points={points}
-            selected={points.find(point => point.id === session.selected)}
-            onVerse={startAt}
-            onChapter={key => startAt({ key })}
-          />
-        </View>
+        </>
       )}
-      {overlay?.kind === 'menu' && index >= 0 && <PointMenu {...sheet} />}
-      {overlay?.kind === 'range' && index >= 0 && <RangeDialog {...sheet} />}
-      {overlay?.kind === 'more' && (
-        <MenuSheet title={t('outlines.of', { name })} items={more} onClose={close} />
-      )}
+      {overlay?.kind === 'menu' && index >= 0 && <PointMenu {...sheet} points={points} />}
+      {overlay?.kind === 'range' && index >= 0 && <RangeDialog {...sheet} points={present} />}
+      {overlay?.kind === 'more' && <MenuSheet title={title} items={more} onClose={close} />}
       {overlay?.kind === 'replace' && (
         <Confirm
           question={t('outlines.replaceQuestion')}

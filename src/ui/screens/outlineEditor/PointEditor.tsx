@@ -1,21 +1,21 @@
-import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Problem } from '../../blocks/Action';
 import { Icon, IconButton } from '../../blocks/Icon';
 import { Label } from '../../blocks/Label';
 import { PillButton } from '../../blocks/PillButton';
-import { TextField } from '../../blocks/TextField';
 import { color, layout, space, TOUCH_TARGET } from '../../theme/tokens';
+import { HeadingField } from './HeadingField';
 
 export interface PointHandlers {
   select(id: number): void;
   type(id: number, heading: string): void;
   next(): void;
   open(sheet: 'range' | 'menu', id: number): void;
-  /** `rows` is how far the point was dragged. */
-  drop(id: number, rows: number): void;
+  /** `distance` is how far down the point was dragged. */
+  drop(id: number, distance: number): void;
 }
 
 interface PointEditorProps {
@@ -27,20 +27,13 @@ interface PointEditorProps {
   hint: string;
   problem: string | undefined;
   selected: boolean;
+  focused: boolean;
   handlers: PointHandlers;
 }
 
 export const PointEditor = memo(function PointEditor(props: PointEditorProps): ReactElement {
-  const { id, heading, label, selected, handlers } = props;
+  const { id, heading, label, selected, focused, handlers } = props;
   const { t } = useTranslation();
-  const input = useRef<TextInput>(null);
-  // The field is remade only when its heading changes other than by typing, as by Undo.
-  const field = useRef({ text: heading, key: 0 }).current;
-  if (field.text !== heading) Object.assign(field, { text: heading, key: field.key + 1 });
-  useEffect(() => {
-    if (selected) input.current?.focus();
-  }, [selected]);
-
   const [dragged, setDragged] = useState(0);
   const drag = useMemo(() => {
     let from = 0;
@@ -49,7 +42,7 @@ export const PointEditor = memo(function PointEditor(props: PointEditorProps): R
       .minDistance(2)
       .onBegin(event => void (from = event.absoluteY))
       .onUpdate(event => setDragged(event.absoluteY - from))
-      .onEnd(event => handlers.drop(id, Math.round((event.absoluteY - from) / TOUCH_TARGET)))
+      .onEnd(event => handlers.drop(id, event.absoluteY - from))
       .onFinalize(() => setDragged(0));
   }, [handlers, id]);
 
@@ -58,7 +51,7 @@ export const PointEditor = memo(function PointEditor(props: PointEditorProps): R
       testID="outline-point"
       style={[
         layout.divided,
-        { paddingLeft: props.level * space.l, transform: [{ translateY: dragged }] },
+        { paddingLeft: props.level * space.m, transform: [{ translateY: dragged }] },
         (selected || dragged !== 0) && { backgroundColor: color.tint },
       ]}
     >
@@ -71,22 +64,14 @@ export const PointEditor = memo(function PointEditor(props: PointEditorProps): R
         <Label tone="primary" bold>
           {label}
         </Label>
-        <TextField
-          key={field.key}
-          ref={input}
+        <HeadingField
           label={t('outlines.heading', { label })}
-          placeholder={props.hint}
-          defaultValue={heading}
-          returnKeyType="next"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          style={{ flex: 1, paddingHorizontal: space.xs }}
+          heading={heading}
+          hint={props.hint}
+          focused={focused}
           onFocus={() => handlers.select(id)}
-          onSubmitEditing={handlers.next}
-          onChangeText={text => {
-            field.text = text;
-            handlers.type(id, text);
-          }}
+          onChange={text => handlers.type(id, text)}
+          onEnter={handlers.next}
         />
         <PillButton text={props.range} onPress={() => handlers.open('range', id)} />
         <IconButton

@@ -10,19 +10,20 @@ import { fixNotice } from '../../../domain/outline/fixes';
 import { findNotices } from '../../../domain/outline/notices';
 import type { NumberedPoint } from '../../../domain/outline/points';
 import { scopePassage } from '../../../domain/outline/scope';
-import { nextHeading, typeHeading } from '../../../domain/outline/session';
+import { nextHeading, selectPoint, typeHeading } from '../../../domain/outline/session';
 import { formatRange } from '../../../domain/outline/text/formatOutline';
 import { branchEnd } from '../../../domain/outline/tree';
 import { headingProblem } from '../../../domain/outline/validation';
 import { Action } from '../../blocks/Action';
 import { Label } from '../../blocks/Label';
+import { Band } from '../../blocks/lists';
 import { useLanguage } from '../../messages/i18n';
 import { describeLineProblem } from '../../messages/lineProblems';
 import { layout, space } from '../../theme/tokens';
 import { PointEditor, type PointHandlers } from './PointEditor';
 import type { OutlineSession } from './useOutlineSession';
 
-interface PointListProps extends OutlineSession {
+export interface PointListProps extends OutlineSession {
   points: readonly NumberedPoint[];
   hintFor: (verse: VerseKey) => string;
   /** After a refused Save, empty headings are pointed out too. */
@@ -43,18 +44,21 @@ export function PointList(props: PointListProps): ReactElement {
   const handlers = useMemo<PointHandlers>(
     () => ({
       open: onOpen,
-      select: id => update(now => (now.selected === id ? now : { ...now, selected: id })),
+      select: id => update(now => selectPoint(now, id)),
       type: (id, heading) => update(now => typeHeading(now, id, heading)),
       next: () => update(nextHeading),
-      drop: (id, rows) =>
+      drop: (id, distance) =>
         edit(now => {
           const index = now.findIndex(point => point.id === id);
-          const aim = (rows > 0 ? branchEnd(now, index) : index) + rows;
-          return movePoint(
-            now,
-            index,
-            minBy(placesFor(now, index), place => Math.abs(place - aim)) ?? index,
+          const topOf = (place: number): number => {
+            const above = place > 0 ? list.current?.getLayout(place - 1) : undefined;
+            return above ? above.y + above.height : 0;
+          };
+          const [top, bottom] = [topOf(index), topOf(branchEnd(now, index))];
+          const nearest = minBy(placesFor(now, index), place =>
+            Math.abs(topOf(place) - (place > index ? bottom : top) - distance),
           );
+          return movePoint(now, index, nearest ?? index);
         }),
     }),
     [update, edit, onOpen],
@@ -64,7 +68,7 @@ export function PointList(props: PointListProps): ReactElement {
   const reveal = useCallback(() => {
     const row = list.current?.getLayout(selectedIndex);
     if (!row || !list.current) return;
-    const top = list.current.getAbsoluteLastScrollOffset();
+    const top = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset();
     if (row.y >= top && row.y + row.height <= top + list.current.getWindowSize().height) return;
     void list.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: false });
   }, [selectedIndex]);
@@ -107,6 +111,7 @@ export function PointList(props: PointListProps): ReactElement {
           hint={props.hintFor(point.start)}
           problem={shown ? describeLineProblem(problem, language) : undefined}
           selected={point.id === selected}
+          focused={point.id === selected && session.readingAt === undefined}
           handlers={handlers}
         />
       </View>
@@ -121,6 +126,8 @@ export function PointList(props: PointListProps): ReactElement {
         renderItem={renderPoint}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
+        onLoad={reveal}
+        ListHeaderComponent={props.restored ? <Band>{t('common.draftRestored')}</Band> : null}
         ListFooterComponent={<View>{noticesAt(points.length)}</View>}
       />
     </View>
