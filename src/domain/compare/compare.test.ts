@@ -20,6 +20,8 @@ test('words differ wholly, in their ending, or not at all when only the spacing 
   );
   expect(marks).toEqual(['믿음이 ending', '당기도다 only']);
   expect(marksOf('놋활을', '놋 활을')).toEqual([]);
+  expect(marksOf('사십 일을', '사십일')).toEqual([{ start: 3, end: 5, kind: 'ending' }]);
+  expect(marksOf('사십일', '사십 일을')).toEqual([{ start: 0, end: 3, kind: 'ending' }]);
 });
 
 test('marking never alters the text', () => {
