@@ -62,6 +62,13 @@ export function evenLight(picture: Picture): Picture {
   return even;
 }
 
+export function turnClockwise({ width, height, grey }: Picture): Picture {
+  const turned = grey.map(
+    (_, at) => grey[(height - 1 - (at % height)) * width + Math.floor(at / height)] ?? 255,
+  );
+  return { width: height, height: width, grey: turned };
+}
+
 /** A part of a picture on a white margin, as a PGM file. */
 export function cropToPgm({ width, grey }: Picture, box: Box, margin: number): Uint8Array {
   const [wide, high] = [box.right - box.left + 2 * margin, box.bottom - box.top + 2 * margin];

@@ -1,6 +1,6 @@
 import { fillInHanja, isDoubtful, spell, type Glyph } from './hanja';
 import { findTextBlocks } from './layout';
-import { cropToPgm, evenLight, type Picture } from './picture';
+import { cropToPgm, evenLight, turnClockwise, type Picture } from './picture';
 
 /** What we use of Tesseract's answer. */
 export interface ReadLine {
@@ -15,6 +15,8 @@ export type LineReader = (language: 'kor' | 'chi_tra', picture: Uint8Array) => P
 const MARGIN = 20;
 /** Below this, Tesseract is reading the grain of a photograph. */
 const LEAST_CONFIDENCE = 50;
+const CLEAR = 99;
+const SURELY_UPRIGHT = 5;
 
 /** Tesseract's Korean "words" are single syllables; only the line's text has the real spaces. */
 function glyphsOf(line: ReadLine): Glyph[] {
@@ -29,12 +31,10 @@ function glyphsOf(line: ReadLine): Glyph[] {
     });
 }
 
-/** The Korean and Hanja of a scan or a photograph, a line of the picture to a line of text. */
-export async function readScan(scan: Picture, read: LineReader): Promise<string> {
+async function readUpright(scan: Picture, read: LineReader): Promise<Glyph[][]> {
   const picture = evenLight(scan);
-  const paragraphs: string[] = [];
+  const lines: Glyph[][] = [];
   for (const block of findTextBlocks(picture)) {
-    const lines: string[] = [];
     for (const line of await read('kor', cropToPgm(picture, block, MARGIN))) {
       let glyphs = glyphsOf(line);
       let sure = line.confidence >= LEAST_CONFIDENCE;
@@ -45,9 +45,27 @@ export async function readScan(scan: Picture, read: LineReader): Promise<string>
         glyphs = fillInHanja(glyphs, again.flatMap(glyphsOf));
         sure ||= glyphs.length > 1 && glyphs.filter(isDoubtful).length < glyphs.length / 4;
       }
-      if (sure) lines.push(spell(glyphs));
+      if (sure) lines.push(glyphs);
     }
-    if (lines.length > 0) paragraphs.push(lines.join('\n'));
   }
-  return paragraphs.join('\n');
+  return lines;
+}
+
+/** Above zero for upright print, where most marks are clear letters. On its side, under a tenth are. */
+function legibility(lines: readonly Glyph[][]): number {
+  const glyphs = lines.flat();
+  const clear = glyphs.filter(({ text, confidence }) => confidence >= CLEAR && /\p{L}/u.test(text));
+  return clear.length - glyphs.length / 4;
+}
+
+/** The Korean and Hanja of a scan or a photograph, whichever way up it lies, a line to a line. */
+export async function readScan(scan: Picture, read: LineReader): Promise<string> {
+  let best = await readUpright(scan, read);
+  let turned = scan;
+  for (let turns = 0; turns < 3 && legibility(best) < SURELY_UPRIGHT; turns++) {
+    turned = turnClockwise(turned);
+    const lines = await readUpright(turned, read);
+    if (legibility(lines) > Math.max(1, legibility(best))) best = lines;
+  }
+  return best.map(spell).join('\n');
 }
