@@ -19,7 +19,7 @@ function writingOf(version: Content | undefined): Writing | undefined {
     return { title, bodyHtml, verseIds };
   }
   if (version.kind === 'phraseMemo') {
-    const title = formatPassage(versePassage(fromVerseId(version.verseId)), 'ko');
+    const title = `${formatPassage(versePassage(fromVerseId(version.verseId)), 'ko')} 메모`;
     return { title, bodyHtml: textToHtml(version.text), verseIds: [version.verseId] };
   }
   if (version.kind !== 'summary' && version.kind !== 'outline') return undefined;
@@ -29,7 +29,7 @@ function writingOf(version: Content | undefined): Writing | undefined {
       ? version.bodyText
       : formatOutline(toPoints(version.items), version, 'ko');
   return {
-    title: formatPassage(passage, 'ko'),
+    title: `${formatPassage(passage, 'ko')} ${version.kind === 'summary' ? '요약' : '개요'}`,
     bodyHtml: textToHtml(text),
     verseIds: [toVerseId(passage.start)],
   };

@@ -102,9 +102,9 @@ test('a losing summary, outline and memo become reflections on their first verse
   await b.write(...changes('이긴 글'));
   await syncAll();
   expect((await a.notes()).sort()).toEqual([
-    '시편 23:1 (conflict)=진 글',
-    '시편 23편 (conflict)=Ⅰ. 진 글 (1–6절)',
-    '시편 23편 (conflict)=진 글',
+    '시편 23:1 메모 (conflict)=진 글',
+    '시편 23편 개요 (conflict)=Ⅰ. 진 글 (1–6절)',
+    '시편 23편 요약 (conflict)=진 글',
   ]);
   expect((await b.library.select('reflection')).flatMap(n => n.verseIds)).toEqual(
     Array(3).fill('PSA.23.1'),

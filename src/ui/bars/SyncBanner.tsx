@@ -36,7 +36,8 @@ export function SyncErrorToast(): null {
   useEffect(() => {
     if (state.status === 'syncing' || state.problem === told.current) return;
     told.current = state.problem;
-    if (state.status === 'error') notify(describeSyncProblem(state) ?? '');
+    const stopped = state.problem === 'expired' || state.problem === 'otherAccount';
+    if (state.status === 'error' || stopped) notify(describeSyncProblem(state) ?? '');
   }, [state]);
   return null;
 }
