@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import range from 'lodash/range';
 import { pdfWithText } from '../test/pdfDocuments';
 import { test } from './support/app';
 
@@ -121,4 +122,36 @@ test('a keyboard goes into a sheet or a dialog, stays there, and comes back', as
   await expect(page.getByRole('alertdialog')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(app.button('삭제')).toBeFocused();
+});
+
+test('Tab follows a long list in order, both ways, and never enters a hidden screen', async ({
+  app,
+  page,
+}) => {
+  const pressUntil = async (key, verses) => {
+    for (const verse of verses) {
+      await app.verse(`GEN.1.${verse}`).waitFor({ state: 'attached' });
+      await page.keyboard.press(key);
+      await expect(app.verse(`GEN.1.${verse}`)).toBeFocused();
+    }
+  };
+  await app.verse('GEN.1.1').focus();
+  await pressUntil('Tab', range(2, 32));
+  await pressUntil('Shift+Tab', range(30, 0));
+  await page.getByRole('tab', { name: '검색' }).press(' ');
+  await expect(app.field('성경과 노트 검색')).toBeVisible();
+  await expect(app.verse('GEN.1.1')).toBeHidden();
+});
+
+test('keys scroll the reader at once, and Tab goes on from where a screen was opened', async ({
+  app,
+  page,
+}) => {
+  await page.keyboard.press('PageDown');
+  await expect.poll(() => app.topVerse('a')).not.toBe('GEN.1.1');
+  await app.button('요약').press('Enter');
+  await app.button('뒤로').press('Enter');
+  await app.button('자료').waitFor();
+  await page.keyboard.press('Tab');
+  await expect(app.button('자료')).toBeFocused();
 });

@@ -52,3 +52,10 @@ textarea:focus {
   display: flex !important;
   visibility: hidden;
 }
+/* A tab that lies beneath the shown one must not take the keyboard. */
+[aria-hidden='true'] [role='tabpanel'] {
+  visibility: hidden;
+}
+[tabindex='-1'] {
+  outline: none;
+}

@@ -114,6 +114,7 @@ export function createImporter(
 
   async function add(file: PickedFile): Promise<void> {
     if (file.size > MAX_FILE_BYTES) throw new ExtractionError('too-large', 'Over 50 MB');
+    if (file.size === 0) throw new ExtractionError('damaged', 'Empty');
     const found = recogniseFile(await file.head(HEAD_BYTES));
     if (!found) throw new ExtractionError('unsupported', 'Not an HWP, PDF or image file');
     await swept;

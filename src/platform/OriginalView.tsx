@@ -1,32 +1,22 @@
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, Text, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
+import type { OriginalProps } from '../extraction/device';
 import { fileUri, originalPath } from './folders';
 
-interface Props {
-  localPath: string;
-  fileType: 'pdf' | 'image';
-  label: string;
-}
-
-export function OriginalView({ localPath, fileType, label }: Props): ReactElement {
-  const { t } = useTranslation();
-  const [problem, setProblem] = useState<'password' | 'damaged' | 'picture'>();
-  if (problem) {
-    return (
-      <Text role="alert" style={styles.problem}>
-        {t(`materials.${problem}`)}
-      </Text>
-    );
-  }
+export function OriginalView({
+  localPath,
+  fileType,
+  label,
+  onProblem,
+}: OriginalProps): ReactElement {
   const source = { uri: fileUri(originalPath(localPath)) };
   return fileType === 'pdf' ? (
     <View aria-label={label} style={styles.fill}>
       <Pdf
         source={source}
         style={styles.fill}
-        onError={error => setProblem(/Password required/.test(`${error}`) ? 'password' : 'damaged')}
+        onError={error => onProblem(/Password required/.test(`${error}`) ? 'password' : 'damaged')}
       />
     </View>
   ) : (
@@ -36,7 +26,7 @@ export function OriginalView({ localPath, fileType, label }: Props): ReactElemen
       source={source}
       resizeMode="contain"
       resizeMethod="resize"
-      onError={() => setProblem('picture')}
+      onError={() => onProblem('picture')}
       style={styles.fill}
     />
   );
@@ -44,5 +34,4 @@ export function OriginalView({ localPath, fileType, label }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   fill: { flex: 1, width: '100%' },
-  problem: { padding: 24, fontSize: 16, textAlign: 'center' },
 });

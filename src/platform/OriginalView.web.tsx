@@ -1,4 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { OriginalProps } from '../extraction/device';
+import { ExtractionError } from '../extraction/problems';
 import { keptFile } from './files.web';
 
 type Closer = () => void;
@@ -37,20 +39,21 @@ async function showPdf(holder: HTMLElement, localPath: string): Promise<Closer> 
   return () => (watcher.disconnect(), void pdf.destroy());
 }
 
-export function OriginalView(props: {
-  localPath: string;
-  fileType: 'pdf' | 'image';
-  label: string;
-}): ReactElement {
-  const { localPath, fileType, label } = props;
+export function OriginalView({
+  localPath,
+  fileType,
+  label,
+  onProblem,
+}: OriginalProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
-  const [failure, setFailure] = useState<string>();
   useEffect(() => {
     if (!holder.current) return;
-    const show = fileType === 'pdf' ? showPdf : showPicture;
-    const shown = show(holder.current, localPath, label).catch(error => setFailure(`${error}`));
+    const [show, problem] =
+      fileType === 'pdf' ? [showPdf, 'damaged' as const] : [showPicture, 'picture' as const];
+    const shown = show(holder.current, localPath, label).catch((error: unknown) =>
+      onProblem(error instanceof ExtractionError ? error.problem : problem),
+    );
     return () => void shown.then(close => close?.());
-  }, [localPath, fileType, label]);
-  if (failure) return <p role="alert">{failure}</p>;
+  }, [localPath, fileType, label, onProblem]);
   return <div ref={holder} className="original" role="group" aria-label={label} tabIndex={0} />;
 }

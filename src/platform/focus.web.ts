@@ -12,7 +12,6 @@ function holdFocus(dialog: HTMLElement, opener: Element | null): () => void {
     (controls[at + 1] ?? controls[0])?.focus();
   }
   dialog.tabIndex = -1;
-  dialog.style.outline = 'none';
   // A sheet is hidden until it has been measured, and nothing hidden takes focus.
   const entering = setTimeout(() => {
     if (!dialog.contains(document.activeElement)) dialog.focus({ preventScroll: true });

@@ -17,7 +17,7 @@ import { usePaged, type Paged } from './usePaged';
 export { PickRefusedError, type PickedFile, type PickSource } from '../extraction/device';
 export { EXTRACTION_PROBLEMS, ExtractionError } from '../extraction/problems';
 export { addLink, deleteMaterial, removeLinks } from '../storage/queries/materials';
-export type { ListedMaterial, Mention };
+export { readMaterialText, type ListedMaterial, type Mention };
 
 const LINKED = ['material', 'materialLink'] as const;
 

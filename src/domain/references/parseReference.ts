@@ -1,5 +1,5 @@
 import { chapterCount } from '../bible/books';
-import { chapterPassage } from '../bible/passage';
+import { chapterPassage, type Passage } from '../bible/passage';
 import { verseKey } from '../bible/verseKey';
 import { scopePassage, type OutlineScope } from '../outline/scope';
 import { booksMeant } from './bookNames';
@@ -56,6 +56,10 @@ export function parseReference(typed: string): Parsed {
   const wholeChapters = from.passage.wholeChapters && to.passage.wholeChapters;
   return { passage: { start: from.passage.start, end: to.passage.end, wholeChapters } };
 }
+
+/** The passage that a query names with its numbers. A book's name alone is also just a word. */
+export const passageTyped = (query: string): Passage | undefined =>
+  /\d/.test(query) ? parseReference(query).passage : undefined;
 
 /** A range within an outline's book or chapter: 1-4, 1~4절, 52:13–53:12, 6-8장, 마 5:1-12. */
 export function parseRange(typed: string, scope: OutlineScope): Parsed {

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import type { WeightedTerm } from '../../domain/search/meaning';
 import { phraseOf, termOf, type Term } from '../../domain/search/query';
@@ -26,5 +27,6 @@ export const exactPlan = (words: readonly string[]): ExactPlan => ({
 /** The terms to mark, in the order in which a snippet prefers them. */
 export function markedTerms(plan: Plan): Term[] {
   if ('weighted' in plan) return plan.weighted.map(({ term }) => term);
-  return plan.phrase ? [plan.phrase, ...plan.words] : plan.words;
+  const longestFirst = sortBy(plan.words, ({ spellings: [word = ''] }) => -word.length);
+  return plan.phrase ? [plan.phrase, ...longestFirst] : longestFirst;
 }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useImperativeHandle,
   useLayoutEffect,
@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { layout } from '../theme/tokens';
+import { LongList } from './LongList';
 
 /** A row, and how much of it has scrolled out of view. */
 export interface Anchor {
@@ -31,14 +32,13 @@ interface AnchoredListProps<Row> {
   topInset?: number;
   /** `distance` is how far the user scrolled, and absent when the list was moved for them. */
   onMove?: (anchor: Anchor, distance?: number) => void;
-  /** For rows that hold no control, which a keyboard could not scroll otherwise. */
-  focusable?: boolean;
+  /** Rows of plain text: the list itself takes the keyboard, and a selection can span screens. */
+  prose?: boolean;
   ref?: Ref<AnchoredListHandle>;
 }
 
 /** Room under the last row, short of a screenful, so that any row can stand at the top. */
 const LAST_ROW_HEIGHT = 32;
-const NO_NATIVE_ANCHORING = { disabled: true };
 const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 /** A list that holds its place by row, not by pixel, so that no change of layout moves it. */
@@ -121,16 +121,14 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
         setHeight(nativeEvent.layout.height);
       }}
     >
-      <FlashList
+      <LongList
         ref={list}
         data={rows}
         renderItem={renderItem}
-        tabIndex={props.focusable ? 0 : undefined}
-        drawDistance={200}
+        tabIndex={props.prose ? 0 : undefined}
+        drawDistance={props.prose ? 5000 : 200}
         overrideProps={FIRST_BATCH}
-        maintainVisibleContentPosition={NO_NATIVE_ANCHORING}
         ListFooterComponent={<View style={{ height: height ? height - LAST_ROW_HEIGHT : 2000 }} />}
-        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={handleScroll}
         onCommitLayoutEffect={holdAfterLayout}

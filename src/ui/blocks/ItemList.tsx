@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useLanguage } from '../messages/i18n';
 import { useRoutes } from '../routes/params';
 import { KIND_ICONS } from './Icon';
 import { ListRow, RowWithActions } from './lists';
+import { LongList } from './LongList';
 
 interface ItemListProps {
   filter: ItemFilter;
@@ -51,13 +51,11 @@ export function ItemList({ filter, empty, actions }: ItemListProps): ReactElemen
   }
   if (rows?.length === 0) return empty;
   return (
-    <FlashList
+    <LongList
       key={JSON.stringify(filter)}
       data={rows}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={showMore}
-      onEndReachedThreshold={1}
     />
   );
 }

@@ -56,7 +56,7 @@ export function MaterialText({ id, at, empty }: MaterialTextProps): ReactElement
   }
   return (
     <AnchoredList
-      focusable
+      prose
       rows={blocks}
       renderItem={renderBlock}
       visit={`${id} ${from}`}

@@ -18,6 +18,7 @@ interface ReferenceFieldProps {
   parse?: (text: string) => Parsed;
   label?: string;
   defaultValue?: string;
+  autoFocus?: boolean;
 }
 
 export function ReferenceField(props: ReferenceFieldProps): ReactElement {
@@ -43,6 +44,8 @@ export function ReferenceField(props: ReferenceFieldProps): ReactElement {
           placeholder={props.label ?? t('reader.referenceExamples')}
           defaultValue={defaultValue}
           returnKeyType="go"
+          autoFocus={props.autoFocus}
+          blurOnSubmit={false}
           style={layout.fill}
           onSubmitEditing={submit}
           onChangeText={text => {

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import i18next from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { parseReadingLink } from '../../domain/readingLink';
 import { onBrowserBack } from '../../platform/keys';
 import { onLink } from '../../platform/links';
@@ -35,6 +36,7 @@ import { MaterialDetailsScreen } from '../screens/writing/MaterialDetailsScreen'
 import { MemoScreen } from '../screens/writing/MemoScreen';
 import { ReflectionScreen } from '../screens/writing/ReflectionScreen';
 import { SummaryScreen } from '../screens/writing/SummaryScreen';
+import { layout } from '../theme/tokens';
 import type { StackParams, TabParams } from './params';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -44,7 +46,15 @@ const OWN_HEADERS = { headerShown: false };
 const lostPlace = hasLostPlace(preferences.read('reader'));
 
 const Tabs = (): ReactElement => (
-  <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={props => <TabBar {...props} />}>
+  <Tab.Navigator
+    screenOptions={OWN_HEADERS}
+    tabBar={props => <TabBar {...props} />}
+    screenLayout={({ children }) => (
+      <View role="tabpanel" style={layout.fill}>
+        {children}
+      </View>
+    )}
+  >
     <Tab.Screen name="Bible" component={ReaderScreen} />
     <Tab.Screen name="Notes" component={NotesScreen} />
     <Tab.Screen name="Materials" component={MaterialsScreen} />

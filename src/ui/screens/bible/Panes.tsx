@@ -31,6 +31,8 @@ export function Panes({
   renderBar,
 }: PanesProps): ReactElement {
   const split = useAppSelector(state => state.reader.split);
+  const documentBelow = useAppSelector(state => stacked && Boolean(state.materialsPanel.shown));
+  const hasRoom = !comparing && !documentBelow;
   const [size, setSize] = useState<{ width: number; height: number }>(useWindowDimensions());
   const lists = { a: useRef<VerseListHandle>(null), b: useRef<VerseListHandle>(null) };
   const touched = useRef<Side>('a');
@@ -55,8 +57,8 @@ export function Panes({
           <ReaderHeader />
         )}
         <VerseList ref={lists[side]} side={side} content={panes[side]} onScrolled={lead} />
-        {!comparing && <TurnButton floating side={side} step={-1} />}
-        {!comparing && <TurnButton floating side={side} step={1} />}
+        {hasRoom && <TurnButton floating side={side} step={-1} />}
+        {hasRoom && <TurnButton floating side={side} step={1} />}
       </View>
     );
   }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPassage } from '../../../domain/bible/citation';
@@ -9,6 +8,7 @@ import { LENGTH_LIMITS } from '../../../domain/text';
 import { useQuery, useServices } from '../../../state/services';
 import { Screen } from '../../bars/Screen';
 import { EmptyState, ListRow, RowWithActions } from '../../blocks/lists';
+import { LongList } from '../../blocks/LongList';
 import { NameActions } from '../../blocks/NameActions';
 import { useLanguage } from '../../messages/i18n';
 import { useOpenPassage } from '../../routes/params';
@@ -50,7 +50,7 @@ export function BookmarksScreen(): ReactElement {
   return (
     <Screen title={t('library.bookmarks')}>
       {data?.length === 0 && <EmptyState text={t('library.noBookmarks')} />}
-      <FlashList data={data} keyExtractor={({ id }) => id} renderItem={renderBookmark} />
+      <LongList data={data} keyExtractor={({ id }) => id} renderItem={renderBookmark} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { addLink, removeLinks, useLinks } from '../../../state/materials';
 import { useServices } from '../../../state/services';
 import { IconButton } from '../../blocks/Icon';
 import { EmptyState, ListRow, RowWithActions } from '../../blocks/lists';
+import { LongList } from '../../blocks/LongList';
 import { ReferenceField } from '../../blocks/ReferenceField';
 import { attempt } from '../../blocks/toasts';
 import { useLanguage } from '../../messages/i18n';
@@ -32,12 +32,16 @@ export function MaterialLinks({ id }: { id: string }): ReactElement {
   return (
     <>
       <View style={{ padding: space.m }}>
-        <ReferenceField key={added} action={t('library.addVerse')} onPassage={add} />
+        <ReferenceField
+          key={added}
+          autoFocus={added > 0}
+          action={t('library.addVerse')}
+          onPassage={add}
+        />
       </View>
       {linked?.length === 0 && <EmptyState text={t('materials.noLinks')} />}
-      <FlashList
+      <LongList
         data={linked}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item: { passage, links } }) => {
           const name = formatPassage(passage, language);
           const total = links.filter(link => link.source === 'auto').length;

@@ -6,6 +6,7 @@ import { OriginalView } from '../../../platform/OriginalView';
 import {
   deleteMaterial,
   EXTRACTION_PROBLEMS,
+  readMaterialText,
   useLinks,
   useMaterial,
 } from '../../../state/materials';
@@ -18,7 +19,7 @@ import { Label } from '../../blocks/Label';
 import { EmptyState } from '../../blocks/lists';
 import { MaterialText } from '../../blocks/MaterialText';
 import { TagChips } from '../../blocks/TagChips';
-import { attempt, describeFailure } from '../../blocks/toasts';
+import { attempt, copy, describeFailure } from '../../blocks/toasts';
 import { useLeaveWhen, useRoutes, type ScreenProps } from '../../routes/params';
 import { ConfirmDelete } from '../../sheets/Confirm';
 import { MenuSheet } from '../../sheets/Sheet';
@@ -37,6 +38,7 @@ export function MaterialScreen({
   const [material, links] = [useMaterial(id), useLinks(id)];
   const [view, setView] = useState<MaterialView>('text');
   const [overlay, setOverlay] = useState<'menu' | 'delete'>();
+  const [unshown, setUnshown] = useState<(typeof EXTRACTION_PROBLEMS)[number]>();
   const close = (): void => setOverlay(undefined);
   useLeaveWhen(material === null);
   if (!material) return null;
@@ -96,10 +98,15 @@ export function MaterialScreen({
       )}
       {view === 'original' &&
         fileType !== 'hwp' &&
-        (localPath === undefined ? (
-          <EmptyState text={t('materials.elsewhere')} />
+        (localPath === undefined || unshown ? (
+          <EmptyState text={t(`materials.${unshown ?? 'elsewhere'}`)} />
         ) : (
-          <OriginalView localPath={localPath} fileType={fileType} label={fileName} />
+          <OriginalView
+            localPath={localPath}
+            fileType={fileType}
+            label={fileName}
+            onProblem={setUnshown}
+          />
         ))}
       {view === 'links' && <MaterialLinks id={id} />}
       {overlay === 'menu' && (
@@ -111,6 +118,11 @@ export function MaterialScreen({
               icon: 'pencil-outline',
               title: t('materials.edit'),
               onPress: () => routes.navigate('MaterialDetails', { id }),
+            },
+            {
+              icon: 'content-copy',
+              title: t('materials.copyText'),
+              onPress: () => void attempt(readMaterialText(library, id).then(copy)),
             },
             {
               icon: 'download-outline',

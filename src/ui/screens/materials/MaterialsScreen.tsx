@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMaterials, type ListedMaterial } from '../../../state/materials';
 import { Screen } from '../../bars/Screen';
 import { Action } from '../../blocks/Action';
 import { EmptyState, ListRow } from '../../blocks/lists';
+import { LongList } from '../../blocks/LongList';
 import { useRoutes } from '../../routes/params';
 import { ExtractionStatus } from './ExtractionStatus';
 import { useImport } from './useImport';
@@ -47,13 +47,7 @@ export function MaterialsScreen(): ReactElement {
       }
     >
       {rows?.length === 0 && <EmptyState text={t('materials.none')} />}
-      <FlashList
-        data={rows}
-        renderItem={renderMaterial}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={showMore}
-        onEndReachedThreshold={1}
-      />
+      <LongList data={rows} renderItem={renderMaterial} onEndReached={showMore} />
       {overlay}
     </Screen>
   );

@@ -47,6 +47,7 @@ export function useImport(): { start: () => void; overlay: ReactElement | null }
         });
       }
       if (refused.length > 0) setOverlay({ refused });
+      else if (files.length > 0) notify(i18next.t('materials.imported', { total: files.length }));
     },
     [importer],
   );

@@ -13,7 +13,7 @@ import {
 import { bookOf, chapterStart } from '../../../domain/bible/verseKey';
 import { numberPoints, toPoints } from '../../../domain/outline/points';
 import { matchBooks } from '../../../domain/references/bookNames';
-import { parseReference, typedBookName } from '../../../domain/references/parseReference';
+import { passageTyped, typedBookName } from '../../../domain/references/parseReference';
 import { paneOf } from '../../../state/reader/readerSlice';
 import { useBookOutlines, useOutlinedBooks } from '../../../state/outlines/outlines';
 import { useAppSelector } from '../../../state/store';
@@ -92,7 +92,7 @@ export function PickerScreen({ route, navigation }: ScreenProps<'Picker'>): Reac
   const [book, setBook] = useState(bookOf(top));
   const [typed, setTyped] = useState('');
   const open = (passage: Passage): undefined => void openPassage(passage, side);
-  const { passage: named } = /\d/.test(typed) ? parseReference(typed) : {};
+  const named = passageTyped(typed);
   const segment = (name: typeof step, label: string): ReactElement => (
     <Tap
       {...markCurrent(step === name)}

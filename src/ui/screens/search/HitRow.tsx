@@ -7,7 +7,8 @@ import { verseKey } from '../../../domain/bible/verseKey';
 import type { Hit } from '../../../domain/search/results';
 import type { MarkedText } from '../../../domain/search/snippet';
 import { SelectableText } from '../../../platform/SelectableText';
-import { ListRow } from '../../blocks/lists';
+import { IconButton } from '../../blocks/Icon';
+import { ListRow, RowWithActions } from '../../blocks/lists';
 import { copy } from '../../blocks/toasts';
 import { markStyles } from '../../blocks/VerseRow';
 import { useLanguage } from '../../messages/i18n';
@@ -56,13 +57,26 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
   const [selecting, setSelecting] = useState(false);
   return (
     <>
-      <ListRow
-        testID="hit"
-        title={'title' in hit ? marked(hit.title) : title}
-        detail={marked(hit.snippet)}
-        onPress={open}
-        onLongPress={() => setSelecting(true)}
-      />
+      <RowWithActions
+        actions={
+          <IconButton
+            icon="content-copy"
+            size={18}
+            tone="quiet"
+            label={t('library.selectText')}
+            onPress={() => setSelecting(true)}
+          />
+        }
+      >
+        <ListRow
+          detailLines={0}
+          testID="hit"
+          title={'title' in hit ? marked(hit.title) : title}
+          detail={marked(hit.snippet)}
+          onPress={open}
+          onLongPress={() => setSelecting(true)}
+        />
+      </RowWithActions>
       {selecting && (
         <Confirm
           question={title}

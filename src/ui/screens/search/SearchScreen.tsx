@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatPassage } from '../../../domain/bible/citation';
-import { parseReference } from '../../../domain/references/parseReference';
+import { passageTyped } from '../../../domain/references/parseReference';
 import { QueryTooLongError } from '../../../domain/search/query';
 import {
   FIRST_PAGES,
@@ -17,12 +17,13 @@ import { useSearch } from '../../../state/useSearch';
 import { Screen } from '../../bars/Screen';
 import { Action } from '../../blocks/Action';
 import { Band, EmptyState, ListRow } from '../../blocks/lists';
-import { TextField } from '../../blocks/TextField';
-import { ChipRow, ToggleChip } from '../../blocks/ToggleChip';
+import { LongList } from '../../blocks/LongList';
+import { ToggleChip } from '../../blocks/ToggleChip';
 import { useLanguage } from '../../messages/i18n';
 import { useOpenPassage } from '../../routes/params';
-import { space } from '../../theme/tokens';
+import { layout, space } from '../../theme/tokens';
 import { HitRow } from './HitRow';
+import { QueryField } from './QueryField';
 
 type Row = { type: 'hit'; hit: Hit } | { type: 'heading' | 'more'; group: ResultGroup };
 
@@ -38,11 +39,11 @@ export function SearchScreen(): ReactElement {
   const [meaning, setMeaning] = useState(false);
   const [kinds, setKinds] = useState<SearchKind[]>([]);
   const [limits, setLimits] = useState(FIRST_PAGES);
-  const { query, type, groups = [], error } = useSearch({ meaning, limits });
+  const { query, type, groups, earlier, error } = useSearch({ meaning, limits });
   const shown = groups.filter(
     ({ kind, count }) => count > 0 && (kinds.length === 0 || kinds.includes(kind)),
   );
-  const { passage } = /\d/.test(query) ? parseReference(query) : {};
+  const passage = passageTyped(query);
   const failure = error instanceof QueryTooLongError ? t('library.queryTooLong') : error?.message;
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
@@ -57,21 +58,18 @@ export function SearchScreen(): ReactElement {
   }
   return (
     <Screen tab title={t('common.Search')}>
-      <TextField
-        pill
-        label={t('library.search')}
-        placeholder={t('library.search')}
-        returnKeyType="search"
-        style={{ margin: space.m, marginBottom: 0 }}
-        onChangeText={text => (setLimits(FIRST_PAGES), type(text))}
-      />
-      <ChipRow>
+      <View style={[layout.row, { margin: space.m, marginBottom: 0, gap: space.s }]}>
+        <QueryField
+          onType={typed => (typed.query !== query && setLimits(FIRST_PAGES), type(typed))}
+        />
         <ToggleChip
           icon="lightbulb-outline"
           label={t('library.meaning')}
           on={meaning}
           onPress={() => setMeaning(!meaning)}
         />
+      </View>
+      <View style={[layout.wrap, { paddingHorizontal: space.m, columnGap: space.xs, rowGap: 0 }]}>
         {SEARCH_KINDS.map(kind => (
           <ToggleChip
             key={kind}
@@ -81,7 +79,8 @@ export function SearchScreen(): ReactElement {
             onPress={() => setKinds(xor(kinds, [kind]))}
           />
         ))}
-      </ChipRow>
+      </View>
+      {earlier !== undefined && <Band>{t('library.resultsFor', { query: earlier })}</Band>}
       {passage && (
         <ListRow
           icon="book-open-outline"
@@ -94,11 +93,10 @@ export function SearchScreen(): ReactElement {
           text={failure ?? t(query.trim() ? 'library.noResults' : 'library.searchHint')}
         />
       ) : (
-        <FlashList
+        <LongList
           key={`${query} ${meaning} ${kinds.join()}`}
           data={shown.flatMap(rowsOf)}
           getItemType={row => row.type}
-          keyboardShouldPersistTaps="handled"
           renderItem={renderRow}
         />
       )}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTagCounts } from '../../../state/notes';
 import { Screen } from '../../bars/Screen';
 import { EmptyState, ListRow } from '../../blocks/lists';
+import { LongList } from '../../blocks/LongList';
 import { useRoutes } from '../../routes/params';
 
 export function TagsScreen(): ReactElement {
@@ -12,7 +12,7 @@ export function TagsScreen(): ReactElement {
   return (
     <Screen tab title={t('common.Tags')}>
       {tags?.length === 0 && <EmptyState text={t('library.noTags')} />}
-      <FlashList
+      <LongList
         data={tags}
         renderItem={({ item: { id, name, uses } }) => (
           <ListRow

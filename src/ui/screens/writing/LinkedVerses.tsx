@@ -64,6 +64,7 @@ export function LinkedVerses(props: {
       <Problem text={verses.length === 0 && t('library.needsVerse')} />
       <ReferenceField
         key={added}
+        autoFocus={added > 0}
         action={t('library.addVerse')}
         defaultValue={links.reference}
         onType={reference => onChange({ reference })}

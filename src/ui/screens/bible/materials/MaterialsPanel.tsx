@@ -12,7 +12,7 @@ import { IconButton } from '../../../blocks/Icon';
 import { Label } from '../../../blocks/Label';
 import { MaterialText } from '../../../blocks/MaterialText';
 import { useLanguage } from '../../../messages/i18n';
-import { useRoutes } from '../../../routes/params';
+import { useOpenPassage, useRoutes } from '../../../routes/params';
 import { Sheet } from '../../../sheets/Sheet';
 import { color, layout, space } from '../../../theme/tokens';
 import { MentionList } from './MentionList';
@@ -71,14 +71,16 @@ function Document({ id, offset }: { id: string; offset?: number }): ReactElement
 /** Beside the text on a wide screen. On a phone the list is a sheet, and a document lies below. */
 export function MaterialsPanel({ wide }: { wide: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const [dispatch, language] = [useAppDispatch(), useLanguage()];
+  const [dispatch, language, openPassage] = [useAppDispatch(), useLanguage(), useOpenPassage()];
   const { listing, shown } = useAppSelector(state => state.materialsPanel);
   const top = useAppSelector(({ reader }) => chapterStart(paneOf(reader, reader.active).top));
   if (!listing && !shown) return null;
   const chapter = chapterPassage(top);
   const title = t('materials.ofChapter', { name: formatPassage(chapter, language) });
-  const open = ({ materialId: id, offset }: Mention): void =>
-    void dispatch(setPanel({ listing: false, shown: { id, offset } }));
+  function open({ materialId: id, offset, passage }: Mention): void {
+    dispatch(setPanel({ listing: false, shown: { id, offset } }));
+    if (!passage.wholeChapters) openPassage(passage);
+  }
   const list = <MentionList chapter={chapter} onOpen={open} />;
   if (!shown && !wide) {
     return (
