@@ -74,7 +74,7 @@ export const FactRow = (props: { name: string; value: string; testID?: string })
 
 export function EmptyState(props: { text: string; children?: ReactNode }): ReactElement {
   return (
-    <View style={styles.empty}>
+    <View testID="empty" style={styles.empty}>
       <Label tone="quiet" style={{ textAlign: 'center' }}>
         {props.text}
       </Label>
