@@ -1,5 +1,3 @@
-import type { ExtractionProblem } from './problems';
-
 /** A file that the user chose, not yet copied. */
 export interface PickedFile {
   name: string;
@@ -45,12 +43,4 @@ export interface DocumentEngines {
   openPdf(localPath: string): Promise<OpenPdf>;
   /** Korean and Hanja OCR, a line of the picture to a line of text. */
   recognizeImage(localPath: string): Promise<string>;
-}
-
-/** For each platform's viewer of a kept file. */
-export interface OriginalProps {
-  localPath: string;
-  fileType: 'pdf' | 'image';
-  label: string;
-  onProblem: (problem: ExtractionProblem) => void;
 }

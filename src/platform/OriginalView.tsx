@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import type { OriginalProps } from '../extraction/device';
 import { fileUri, originalPath } from './folders';
+import type { OriginalProps } from './viewProps';
 
 export function OriginalView({
   localPath,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import type { OriginalProps } from '../extraction/device';
 import { ExtractionError } from '../extraction/problems';
 import { keptFile } from './files.web';
+import type { OriginalProps } from './viewProps';
 
 type Closer = () => void;
 

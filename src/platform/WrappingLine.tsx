@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, TextInput, TextInputProps, TextStyle } from 'react-native';
-
-export interface WrappingLineProps {
-  /** What the field shows: its text, or else its placeholder. */
-  shown: string;
-  style: StyleProp<TextStyle>;
-  onEnter: () => void;
-  children: (field: TextInputProps) => ReactElement;
-}
+import type { TextInput } from 'react-native';
+import type { WrappingLineProps } from './viewProps';
 
 /** Makes a field wrap and grow with its one line of text. Enter never breaks the line. */
 export function WrappingLine({ style, onEnter, children }: WrappingLineProps): ReactElement {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextInput } from 'react-native';
-import type { WrappingLineProps } from './WrappingLine';
+import type { WrappingLineProps } from './viewProps';
 
 const BOX = { position: 'relative', display: 'flex', flex: 1, minWidth: 0 } as const;
 

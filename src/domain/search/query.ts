@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 import { endsInRieul, foldText, LONGEST_WORD, OLD_ENDINGS, SPACE } from './letters';
 
 /** The longest query, in letters. */
-export const LONGEST_QUERY = 300;
+const LONGEST_QUERY = 300;
 const MOST_SPELLINGS = 256;
 
 /** Something to find. */

@@ -2,7 +2,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Passage } from '../../domain/bible/passage';
-import type { Parsed } from '../../domain/references/grammar';
 import { parseReference } from '../../domain/references/parseReference';
 import { useLanguage } from '../messages/i18n';
 import { describeReferenceProblem } from '../messages/referenceProblems';
@@ -15,20 +14,18 @@ interface ReferenceFieldProps {
   /** May refuse the passage by returning the reason. */
   onPassage: (passage: Passage) => string | undefined;
   onType?: (text: string) => void;
-  parse?: (text: string) => Parsed;
-  label?: string;
   defaultValue?: string;
   autoFocus?: boolean;
 }
 
 export function ReferenceField(props: ReferenceFieldProps): ReactElement {
-  const { parse = parseReference, defaultValue = '' } = props;
+  const { defaultValue = '' } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const typed = useRef(defaultValue);
   const [problem, setProblem] = useState<string>();
   function submit(): void {
-    const parsed = parse(typed.current);
+    const parsed = parseReference(typed.current);
     setProblem(
       parsed.passage
         ? props.onPassage(parsed.passage)
@@ -40,8 +37,8 @@ export function ReferenceField(props: ReferenceFieldProps): ReactElement {
       <View style={[layout.row, { gap: space.xs }]}>
         <TextField
           pill
-          label={props.label ?? t('reader.reference')}
-          placeholder={props.label ?? t('reader.referenceExamples')}
+          label={t('reader.reference')}
+          placeholder={t('reader.referenceExamples')}
           defaultValue={defaultValue}
           returnKeyType="go"
           autoFocus={props.autoFocus}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chapterCount } from '../../../domain/bible/books';
@@ -12,6 +11,7 @@ import { Screen } from '../../bars/Screen';
 import { Action } from '../../blocks/Action';
 import { IconButton } from '../../blocks/Icon';
 import { Band } from '../../blocks/lists';
+import { LongList } from '../../blocks/LongList';
 import { copy } from '../../blocks/toasts';
 import { useLanguage } from '../../messages/i18n';
 import type { ScreenProps } from '../../routes/params';
@@ -48,7 +48,7 @@ export function BookOutlineScreen({ route, navigation }: ScreenProps<'BookOutlin
       <Band>
         {t('outlines.progress', { done: outlines?.byChapter.size ?? 0, total: chapterCount(book) })}
       </Band>
-      <FlashList
+      <LongList
         data={rows}
         extraData={links}
         getItemType={row => row.kind}

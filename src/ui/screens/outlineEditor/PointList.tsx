@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
@@ -17,6 +17,7 @@ import { headingProblem } from '../../../domain/outline/validation';
 import { Action } from '../../blocks/Action';
 import { Label } from '../../blocks/Label';
 import { Band } from '../../blocks/lists';
+import { LongList } from '../../blocks/LongList';
 import { useLanguage } from '../../messages/i18n';
 import { describeLineProblem } from '../../messages/lineProblems';
 import { layout, space } from '../../theme/tokens';
@@ -119,13 +120,11 @@ export function PointList(props: PointListProps): ReactElement {
   }
   return (
     <View style={layout.fill} onLayout={reveal}>
-      <FlashList
+      <LongList
         ref={list}
         data={points}
         keyExtractor={point => String(point.id)}
         renderItem={renderPoint}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onLoad={reveal}
         ListHeaderComponent={props.restored ? <Band>{t('common.draftRestored')}</Band> : null}
         ListFooterComponent={<View>{noticesAt(points.length)}</View>}
