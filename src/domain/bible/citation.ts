@@ -1,3 +1,4 @@
+import startCase from 'lodash/startCase';
 import type { Language } from '../language';
 import { bookByNumber, PSALMS } from './books';
 import type { Passage } from './passage';
@@ -10,8 +11,9 @@ export const bookName = (book: number, language: Language): string =>
   bookByNumber(book).name[language];
 
 function shortBookName(book: number, language: Language): string {
-  const { koShort, name } = bookByNumber(book);
-  return language === 'ko' ? koShort : name.en.slice(0, /^\d/.test(name.en) ? 5 : 4).trim();
+  const { koShort, name, code } = bookByNumber(book);
+  if (language === 'ko') return koShort;
+  return name.en.length <= 'James'.length ? name.en : startCase(code.toLowerCase());
 }
 
 const span = (from: string | number, to: string | number): string =>
