@@ -1,11 +1,22 @@
+import { execSync } from 'node:child_process';
+import { lstatSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
+import { join } from 'node:path';
 import { run } from './shell.mjs';
+
+const { env } = process;
+
+/** Without --install-links, npm links a global install to its temporary clone and unpacks into that. */
+function detachFromClone() {
+  const home = join(execSync('npm root --global').toString().trim(), env.npm_package_name);
+  const isLink = lstatSync(home, { throwIfNoEntry: false })?.isSymbolicLink();
+  if (!isLink || realpathSync(home) !== realpathSync('.')) return;
+  unlinkSync(home);
+  mkdirSync(home);
+}
 
 // Installing from a git URL runs `prepare` and not `prepack`. But so does every install in a
 // checkout, npm's own in its clone included, and those should build nothing.
-const { env } = process;
-const inClone = Boolean(env._PACOTE_NO_PREPARE_);
-if (inClone && env.npm_config_global === 'true' && env.npm_config_install_links !== 'true') {
-  console.error('Add --install-links, or npm leaves only a link to a temporary folder.');
-  process.exit(1);
+if (env.npm_package_resolved && !env._PACOTE_NO_PREPARE_) {
+  if (env.npm_config_global === 'true' && /git-clone\w+$/.test(process.cwd())) detachFromClone();
+  run('npm run -s prepack --no-global --no-ignore-scripts');
 }
-if (env.npm_package_resolved && !inClone) run('npm run -s prepack --no-ignore-scripts');
