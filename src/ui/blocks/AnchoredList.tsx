@@ -39,7 +39,6 @@ interface AnchoredListProps<Row> {
 
 /** Room under the last row, short of a screenful, so that any row can stand at the top. */
 const LAST_ROW_HEIGHT = 32;
-const FIRST_BATCH = { initialDrawBatchSize: 6 };
 
 /** A list that holds its place by row, not by pixel, so that no change of layout moves it. */
 export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
@@ -127,7 +126,6 @@ export function AnchoredList<Row>(props: AnchoredListProps<Row>): ReactElement {
         renderItem={renderItem}
         tabIndex={props.prose ? 0 : undefined}
         drawDistance={props.prose ? 5000 : 200}
-        overrideProps={FIRST_BATCH}
         ListFooterComponent={<View style={{ height: height ? height - LAST_ROW_HEIGHT : 2000 }} />}
         scrollEventThrottle={16}
         onScroll={handleScroll}

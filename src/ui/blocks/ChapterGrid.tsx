@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatPassage } from '../../domain/bible/citation';
@@ -19,33 +19,45 @@ interface ChapterGridProps {
   onPress: (chapter: VerseKey) => void;
 }
 
-export function ChapterGrid({
-  chapters,
-  outlined,
+interface CellProps extends Pick<ChapterGridProps, 'filledLabel' | 'onPress'> {
+  chapter: VerseKey;
+  filled: boolean | undefined;
+  current: boolean;
+}
+
+/** Memoised, or each keystroke in the editor would draw 150 Psalms again. */
+const Cell = memo(function Cell({
+  chapter,
   filledLabel,
-  current,
-  style,
   onPress,
-}: ChapterGridProps): ReactElement {
+  ...look
+}: CellProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  // The number is a word of its own, so that voice control finds the button by what it shows.
+  const name = formatPassage(chapterPassage(chapter), useLanguage()).replace(/(?=[장편]$)/, ' ');
+  return (
+    <Choice
+      {...look}
+      text={chapterOf(chapter)}
+      aria-label={look.filled ? `${name}, ${filledLabel ?? t('outlines.outlined')}` : name}
+      onPress={() => onPress(chapter)}
+    />
+  );
+});
+
+export function ChapterGrid(props: ChapterGridProps): ReactElement {
+  const { chapters, outlined, current, style, ...cell } = props;
   return (
     <View style={[layout.wrap, { paddingHorizontal: space.l, paddingVertical: space.s }, style]}>
-      {chapters.map(key => {
-        // The number is a word of its own, so that voice control finds the button by what it shows.
-        const name = formatPassage(chapterPassage(key), language).replace(/(?=[장편]$)/, ' ');
-        const filled = outlined?.has(chapterOf(key));
-        return (
-          <Choice
-            key={key}
-            text={chapterOf(key)}
-            aria-label={filled ? `${name}, ${filledLabel ?? t('outlines.outlined')}` : name}
-            filled={filled}
-            current={key === current}
-            onPress={() => onPress(key)}
-          />
-        );
-      })}
+      {chapters.map(key => (
+        <Cell
+          key={key}
+          {...cell}
+          chapter={key}
+          filled={outlined?.has(chapterOf(key))}
+          current={key === current}
+        />
+      ))}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { color } from '../theme/tokens';
 import { Tap, type TapProps } from './Tap';
 
@@ -20,9 +20,13 @@ interface IconProps {
   tone?: keyof typeof color;
 }
 
-export function Icon({ icon, size = 24, tone = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon,
+  size = 24,
+  tone = 'text',
+}: IconProps): ReactElement {
   return <MaterialDesignIcons aria-hidden name={icon} size={size} color={color[tone]} />;
-}
+});
 
 type IconButtonProps = IconProps & TapProps & { label: string };
 

@@ -72,7 +72,8 @@ function useLinks(): void {
       if (!passages) return notify(i18next.t('reader.badLink', { path }));
       if (passages.length === 2) dispatch(reader.openPair(passages));
       else dispatch(reader.open({ side: 'a', passage: passages[0] }));
-      if (container.isReady()) container.dispatch(StackActions.popTo('Tabs', { screen: 'Bible' }));
+      if (!container.isReady() || !container.canGoBack()) return;
+      container.dispatch(StackActions.popTo('Tabs', { screen: 'Bible' }));
     });
   }, [dispatch]);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { bookName, formatNumbers } from '../../../domain/bible/citation';
@@ -18,7 +18,7 @@ import { PickerButton } from './pane/PickerButton';
 import { TranslationChip } from './pane/TranslationChip';
 
 /** The header and tools of a reader that has the screen to itself. */
-export function ReaderHeader(): ReactElement {
+export const ReaderHeader = memo(function ReaderHeader(): ReactElement {
   const { t } = useTranslation();
   const [language, routes, startComparing] = [useLanguage(), useRoutes(), useStartComparing()];
   const chapter = useAppSelector(state => chapterStart(state.reader.a.top));
@@ -50,4 +50,4 @@ export function ReaderHeader(): ReactElement {
       />
     </View>
   );
-}
+});

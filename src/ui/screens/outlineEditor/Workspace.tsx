@@ -28,10 +28,8 @@ export function Workspace({ verses, ...list }: WorkspaceProps): ReactElement {
   const sideBySide = useSideBySide();
   const [short, setShort] = useState(false);
   const texts = useMemo(() => new Map(verses.map(({ key, text }) => [key, text])), [verses]);
-  const startAt = useCallback(
-    ({ key }: { key: VerseKey }) => update(now => tapVerse(now, key)),
-    [update],
-  );
+  const startAt = useCallback((key: VerseKey) => update(now => tapVerse(now, key)), [update]);
+  const startAtVerse = useCallback(({ key }: Verse) => startAt(key), [startAt]);
   return (
     <View
       style={[layout.fill, sideBySide && { flexDirection: 'row' }]}
@@ -49,8 +47,8 @@ export function Workspace({ verses, ...list }: WorkspaceProps): ReactElement {
         readingAt={session.readingAt}
         short={short}
         beside={sideBySide}
-        onVerse={startAt}
-        onChapter={key => startAt({ key })}
+        onVerse={startAtVerse}
+        onChapter={startAt}
       />
     </View>
   );

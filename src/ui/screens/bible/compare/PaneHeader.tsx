@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNarrow, formatPassage, formatShort } from '../../../../domain/bible/citation';
@@ -21,7 +21,13 @@ const ROOMY = 490;
 const TIGHT = 350;
 
 /** One slim header a pane, while comparing. */
-export function PaneHeader({ side, width }: { side: Side; width: number }): ReactElement {
+export const PaneHeader = memo(function PaneHeader({
+  side,
+  width,
+}: {
+  side: Side;
+  width: number;
+}): ReactElement {
   const { t } = useTranslation();
   const [dispatch, language] = [useAppDispatch(), useLanguage()];
   const [roomy, tight] = [width >= ROOMY, width < TIGHT];
@@ -72,7 +78,7 @@ export function PaneHeader({ side, width }: { side: Side; width: number }): Reac
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { ...layout.row, ...layout.divided, height: 44 },

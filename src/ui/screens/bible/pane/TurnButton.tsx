@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { chapterBeside, type Side } from '../../../../domain/panes';
@@ -14,22 +14,26 @@ interface TurnButtonProps {
   floating?: boolean;
 }
 
-export function TurnButton({ side, step, floating }: TurnButtonProps): ReactElement {
+export const TurnButton = memo(function TurnButton({
+  side,
+  step,
+  floating,
+}: TurnButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const passage = useAppSelector(state => paneOf(state.reader, side).passage);
+  const atEnd = useAppSelector(state => !chapterBeside(paneOf(state.reader, side).passage, step));
   return (
     <IconButton
       icon={step === 1 ? 'menu-right' : 'menu-left'}
       size={36}
       tone="primary"
       label={t(step === 1 ? 'reader.next' : 'reader.previous')}
-      disabled={!chapterBeside(passage, step)}
+      disabled={atEnd}
       style={floating && [styles.floating, { [step === 1 ? 'right' : 'left']: space.s }]}
       onPress={() => dispatch(reader.turn({ side, step }))}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   floating: {
